@@ -1,0 +1,2 @@
+export { decodeQrTexts } from './decodeQrTexts';
+export { createPixelDetector } from './pixelDetector';

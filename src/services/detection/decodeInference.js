@@ -1,0 +1,41 @@
+import { LABEL_MAP, LABELS_BY_CLASS_INDEX } from '../../constants/labelMap';
+import { invertOrientation, orientBox } from './orientation';
+
+/** Reads one (ymin, xmin, ymax, xmax) row, clipped to the model input. */
+function readBox(boxes, index) {
+  const y = Math.max(boxes[index * 4], 0);
+  const x = Math.max(boxes[index * 4 + 1], 0);
+  const bottom = Math.min(boxes[index * 4 + 2], 1);
+  const right = Math.min(boxes[index * 4 + 3], 1);
+  return { x, y, w: right - x, h: bottom - y };
+}
+
+function mapToPortraitFrame(inputBox, crop, geometry) {
+  const { x, y, w, h } = orientBox(inputBox, invertOrientation(crop));
+  const bufferBox = {
+    x: (crop.x + x * crop.width) / geometry.width,
+    y: (crop.y + y * crop.height) / geometry.height,
+    w: (w * crop.width) / geometry.width,
+    h: (h * crop.height) / geometry.height,
+  };
+  return orientBox(bufferBox, geometry);
+}
+
+/** Converts one inference's four output tensors to `Detection` records. */
+export function decodeInference({ crop, outputs }, geometry) {
+  const [boxes, classIndexes, scores, [count]] = outputs;
+  const detections = [];
+  for (let index = 0; index < count; index++) {
+    const label = LABELS_BY_CLASS_INDEX[classIndexes[index]];
+    const inputBox = readBox(boxes, index);
+    if (label && inputBox.w > 0 && inputBox.h > 0) {
+      detections.push({
+        label,
+        labelId: LABEL_MAP[label],
+        score: scores[index],
+        box: mapToPortraitFrame(inputBox, crop, geometry),
+      });
+    }
+  }
+  return detections;
+}
