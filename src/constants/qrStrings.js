@@ -1,0 +1,4 @@
+export const qrStrings = {
+  phrasePrefix: 'QR code, ',
+  truncationSuffix: '… teks terpotong',
+};
