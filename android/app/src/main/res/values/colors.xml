@@ -1,0 +1,3 @@
+<resources>
+  <color name="brand_background">#0D1117</color>
+</resources>
