@@ -16,9 +16,11 @@ export function groupDetections(detections) {
   return [...groupsByLabel.values()].slice(0, MAX_SPOKEN_LABELS);
 }
 
+export function formatGroup({ count, labelId }) {
+  return `${count} ${labelId}`;
+}
+
 /** For example "2 orang, 1 kursi". */
 export function summarizeDetections(detections) {
-  return groupDetections(detections)
-    .map(({ count, labelId }) => `${count} ${labelId}`)
-    .join(', ');
+  return groupDetections(detections).map(formatGroup).join(', ');
 }

@@ -1,0 +1,63 @@
+import { phrases } from '../../constants/strings';
+import { createFrameExplainer } from './frameExplainer';
+import { createFrameReader } from './frameReader';
+import { createGuardedDetector } from './guardedDetector';
+import { createRecentQrCode } from './recentQrCode';
+import { createResultAnnouncer } from './resultAnnouncer';
+import { createResultDisplay } from './resultDisplay';
+import { createScanCycle } from './scanCycle';
+
+/** Connects the steps from a frame to speech and screen. It has no loop. */
+export function createScanPipeline({
+  adapters,
+  store,
+  cameraSession,
+  settings,
+  guidance,
+  speaker,
+  notices,
+}) {
+  function handleDetectorAvailability(isDetectorAvailable) {
+    store.setState({ isDetectorAvailable });
+    if (isDetectorAvailable) {
+      notices.removeNotice(phrases.detectorUnavailable);
+    } else {
+      notices.addNotice(phrases.detectorUnavailable);
+    }
+  }
+
+  const guardedDetector = createGuardedDetector(
+    adapters.detector,
+    handleDetectorAvailability,
+  );
+  const frameReader = createFrameReader({
+    qrScanner: adapters.qrScanner,
+    guardedDetector,
+    cameraSession,
+  });
+  const display = createResultDisplay(store);
+  const announcer = createResultAnnouncer({ store, speaker });
+  const recentQrCode = createRecentQrCode(speaker);
+  const sharedSteps = { frameReader, display, recentQrCode, speaker };
+
+  const { explainFrame } = createFrameExplainer(sharedSteps);
+  const { runCycle } = createScanCycle({
+    ...sharedSteps,
+    store,
+    settings,
+    guidance,
+    cameraSession,
+    announcer,
+    vibration: adapters.vibration,
+  });
+
+  return {
+    loadModel: guardedDetector.loadModel,
+    runCycle,
+    explainFrame,
+    clearDisplay: display.clearDisplay,
+    clearRepeatSuppression: announcer.clearRepeatSuppression,
+    clearRecentQrText: recentQrCode.clearText,
+    dispose: guardedDetector.dispose,
+  };
+}

@@ -1,0 +1,67 @@
+import { phrases } from '../constants/strings';
+import { createPermissionStore } from './permission/permissionStore';
+import { createCameraSession } from './scanner/cameraSession';
+import { createScanner } from './scanner/scanner';
+import { GUIDANCE_RECORD, SETTINGS_RECORD } from './settings/records';
+import { createRecordStore } from './settings/recordStore';
+import { createNotices } from './speech/notices';
+import { createSpeaker } from './speech/speaker';
+import { createVoiceList } from './speech/voiceList';
+
+/** Creates the app's services, and starts all of their loading in parallel. */
+export function startServices(adapters) {
+  const loadController = new AbortController();
+  const settings = createRecordStore(adapters.storage, SETTINGS_RECORD);
+  const guidance = createRecordStore(adapters.storage, GUIDANCE_RECORD);
+  const permission = createPermissionStore(adapters.cameraPermission);
+  const cameraSession = createCameraSession(adapters.camera);
+  const voiceList = createVoiceList(adapters.speech);
+  const speaker = createSpeaker({
+    speech: adapters.speech,
+    accessibility: adapters.accessibility,
+    voiceList,
+    getRate: () => settings.getValues().speechRate,
+  });
+  const notices = createNotices(speaker);
+  const services = {
+    settings,
+    guidance,
+    permission,
+    cameraSession,
+    speaker,
+    notices,
+  };
+  const scanner = createScanner({ ...services, adapters });
+
+  voiceList.subscribe(() => {
+    if (voiceList.isIndonesianMissing()) {
+      notices.addNotice(phrases.voiceUnavailable);
+    } else {
+      notices.removeNotice(phrases.voiceUnavailable);
+    }
+  });
+
+  settings.loadValues(loadController.signal);
+  guidance.loadValues(loadController.signal);
+  permission.refreshStatus();
+  voiceList.loadVoices();
+  scanner.loadModel();
+
+  /** The user may have changed the permission or installed a voice meanwhile. */
+  function handleForeground() {
+    permission.refreshStatus();
+    if (voiceList.isIndonesianMissing()) {
+      voiceList.loadVoices();
+    }
+  }
+
+  function dispose() {
+    loadController.abort();
+    scanner.dispose();
+    speaker.stopSpeaking();
+    voiceList.dispose();
+    notices.dispose();
+  }
+
+  return { ...services, scanner, handleForeground, dispose };
+}
