@@ -1,0 +1,29 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useServices } from '../../context/ServicesContext';
+import { useStore } from '../../hooks/useStore';
+
+function SessionPreview() {
+  const { CameraPreview } = useAdapters().camera;
+  const { cameraSession } = useServices();
+  const { lens, previewKey, isOpen, isTorchOn } = useStore(cameraSession);
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      {lens && (
+        <CameraPreview
+          key={previewKey}
+          facing={lens.facing}
+          isActive={isOpen}
+          isTorchOn={isTorchOn}
+          onReady={cameraSession.handleReady}
+          onError={cameraSession.handleError}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Follows the camera session only, so a scan result never re-renders it. */
+export const LivePreview = memo(SessionPreview);
