@@ -1,0 +1,48 @@
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Cpu from 'lucide-react-native/icons/cpu';
+import Hand from 'lucide-react-native/icons/hand';
+import Pointer from 'lucide-react-native/icons/pointer';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Card, CardDivider } from '../../components/common/Card';
+import { CardRow } from '../../components/common/CardRow';
+import { Section } from '../../components/common/Section';
+import { StackScreenLayout } from '../../components/common/StackScreenLayout';
+import { KnownObjects } from '../../components/help/KnownObjects';
+import { helpStrings } from '../../constants/helpStrings';
+
+export function HelpScreen() {
+  return (
+    <StackScreenLayout title={helpStrings.title}>
+      <Section title={helpStrings.gesturesSection}>
+        <Card>
+          <CardRow icon={Pointer} {...helpStrings.doubleTap} />
+          <CardDivider />
+          <CardRow icon={Hand} {...helpStrings.longPress} />
+          <CardDivider />
+          <CardRow icon={PersonStanding} {...helpStrings.screenReader} />
+        </Card>
+      </Section>
+      <Section title={helpStrings.limitsSection}>
+        <Card>
+          <CardRow
+            icon={TriangleAlert}
+            tone="notice"
+            {...helpStrings.mobility}
+          />
+          <CardDivider />
+          <CardRow icon={CircleAlert} tone="notice" {...helpStrings.mistakes} />
+        </Card>
+      </Section>
+      <Section title={helpStrings.aboutSection}>
+        <Card>
+          <CardRow icon={ShieldCheck} {...helpStrings.privacy} />
+          <CardDivider />
+          <CardRow icon={Cpu} {...helpStrings.model} />
+        </Card>
+      </Section>
+      <KnownObjects />
+    </StackScreenLayout>
+  );
+}
