@@ -1,5 +1,5 @@
 const transformIgnorePatterns = [
-  'node_modules/(?!(@react-native|@react-navigation|@expo|expo|lucide-react-native|react-error-boundary|react-native|standard-navigation|vision-camera))',
+  'node_modules/(?!(@react-native|@react-navigation|@expo|expo|react-error-boundary|react-native|standard-navigation|vision-camera))',
   'node_modules/react-native-worklets-core/(src/)?plugin',
 ];
 
@@ -18,6 +18,11 @@ function createAppProject(name, platform) {
     testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.js'],
     transformIgnorePatterns,
+    // The preset does not transform .mjs, so load the icons' CommonJS build.
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
   };
 }
 

@@ -1,0 +1,38 @@
+import { Section } from '../../components/common/Section';
+import { StackScreenLayout } from '../../components/common/StackScreenLayout';
+import { CameraFacingSetting } from '../../components/settings/CameraFacingSetting';
+import { GuidanceSettings } from '../../components/settings/GuidanceSettings';
+import { IntervalSetting } from '../../components/settings/IntervalSetting';
+import { ResetSetting } from '../../components/settings/ResetSetting';
+import { SaveFailureNotice } from '../../components/settings/SaveFailureNotice';
+import { SettingsFooter } from '../../components/settings/SettingsFooter';
+import { SpeechRateSetting } from '../../components/settings/SpeechRateSetting';
+import { ToolLinks } from '../../components/settings/ToolLinks';
+import { settingsStrings } from '../../constants/strings';
+import { useServices } from '../../context/ServicesContext';
+import { useRecordFields } from '../../hooks/useRecordFields';
+
+export function SettingsScreen() {
+  const fields = useRecordFields(useServices().settings);
+
+  return (
+    <StackScreenLayout title={settingsStrings.title}>
+      <SaveFailureNotice />
+      <Section title={settingsStrings.scanningSection}>
+        <IntervalSetting {...fields.intervalSeconds} />
+        <CameraFacingSetting {...fields.cameraFacing} />
+      </Section>
+      <Section title={settingsStrings.speechSection}>
+        <SpeechRateSetting {...fields.speechRate} />
+      </Section>
+      <Section title={settingsStrings.guidanceSection}>
+        <GuidanceSettings cameraFacing={fields.cameraFacing.value} />
+      </Section>
+      <Section title={settingsStrings.moreSection}>
+        <ToolLinks />
+      </Section>
+      <ResetSetting />
+      <SettingsFooter />
+    </StackScreenLayout>
+  );
+}
