@@ -5,7 +5,8 @@ const MAX_CODE_POINT_COUNT = 300;
 const MAX_CODE_UNIT_COUNT = 2 * MAX_CODE_POINT_COUNT + 1;
 const LONE_SURROGATE = /^[\ud800-\udfff]$/;
 const REPLACEMENT_CHARACTER = '\ufffd';
-const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
+
+export const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
 
 /**
  * Selects the text to read among the raw values of the visible codes, or null

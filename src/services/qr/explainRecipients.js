@@ -1,0 +1,59 @@
+import { URLSearchParams } from 'whatwg-url-minimum';
+import { recipientStrings } from '../../constants/qrStrings';
+import { getValues, parseFields, splitOnce } from './parseFields';
+import { formatPhoneNumber, sanitizeText } from './speechFormat';
+
+const { kinds } = recipientStrings;
+// "SMSTO:number:message", "sms:number?body=message" or "sms:number&body=…".
+const SMS_MESSAGE_SEPARATOR = /[:?&]|;body=/i;
+const RECIPIENT_HEADERS = ['to', 'cc', 'bcc'];
+
+export function explainTel(body) {
+  return describeRecipients(kinds.phone, [formatUriNumber(body)]);
+}
+
+export function explainSms(body) {
+  const [numberList] = body.split(SMS_MESSAGE_SEPARATOR, 1);
+  return describeRecipients(
+    kinds.sms,
+    numberList.split(',').map(formatUriNumber),
+  );
+}
+
+export function explainMailto(body) {
+  const [addressList, query] = splitOnce(body.toLowerCase(), '?');
+  const headers = parseQuery(
+    `to=${addressList.replaceAll('&', '%26')}&${query}`,
+  );
+
+  return describeEmail(RECIPIENT_HEADERS.flatMap(name => headers.getAll(name)));
+}
+
+export function explainMatmsg(body) {
+  return describeEmail(getValues(parseFields(body.toLowerCase()), 'TO'));
+}
+
+/** Formats a percent-encoded "number;parameters". */
+function formatUriNumber(uriNumber) {
+  const [number] = splitOnce(uriNumber, ';');
+  return formatPhoneNumber(parseQuery(`number=${number}`).get('number'));
+}
+
+// Unlike decodeURIComponent, this accepts a stray "%". A "+" is not a space in
+// these schemes.
+function parseQuery(query) {
+  return new URLSearchParams(query.replaceAll('+', '%2B'));
+}
+
+function describeEmail(addressLists) {
+  const addresses = addressLists.flatMap(addressList => addressList.split(','));
+  return describeRecipients(kinds.email, addresses.map(sanitizeText));
+}
+
+function describeRecipients(kind, recipients) {
+  const nonEmptyRecipients = recipients.filter(Boolean);
+
+  return nonEmptyRecipients.length > 0
+    ? recipientStrings.formatRecipients(kind, nonEmptyRecipients)
+    : recipientStrings.formatNoRecipient(kind);
+}
