@@ -10,6 +10,8 @@ import { createCameraAdapters } from './camera/cameraAdapters';
 import { createCameraPermission } from './cameraPermission';
 import { speech } from './speech';
 
+// Expo's development tools hold the default tag.
+const WAKE_LOCK_TAG = 'scanner';
 // iOS ignores the duration.
 const VIBRATION_DURATION_MS = 150;
 
@@ -19,8 +21,8 @@ const storage = {
 };
 
 const wakeLock = {
-  acquireLock: () => activateKeepAwakeAsync(),
-  releaseLock: () => deactivateKeepAwake(),
+  acquireLock: () => activateKeepAwakeAsync(WAKE_LOCK_TAG),
+  releaseLock: () => deactivateKeepAwake(WAKE_LOCK_TAG),
 };
 
 const vibration = {

@@ -1,0 +1,38 @@
+import { runPhone } from './runPhone';
+import { render, screen } from '@testing-library/react-native';
+import { createNativeAdapters } from '../../../src/native/adapters';
+
+/** Mounts the camera adapter without the app. */
+export function mountCamera(initialProps) {
+  const adapters = createNativeAdapters();
+  const { CameraPreview } = adapters.camera;
+  const props = {
+    facing: 'back',
+    isActive: true,
+    isTorchOn: false,
+    onReady: jest.fn(),
+    onError: jest.fn(),
+    ...initialProps,
+  };
+  render(<CameraPreview key="first" {...props} />);
+
+  function updateProps({ key = 'first', ...changes }) {
+    screen.rerender(<CameraPreview key={key} {...props} {...changes} />);
+  }
+
+  return { ...adapters, props, updateProps };
+}
+
+/** Resolves once the camera has run for longer than its warm-up. */
+export async function startCamera(initialProps) {
+  const mountedCamera = mountCamera(initialProps);
+  await runPhone(1500);
+  return mountedCamera;
+}
+
+/** Runs the phone for `durationMs`, and returns the outcome of `promise`. */
+export async function runUntilSettled(promise, durationMs = 1500) {
+  promise.catch(() => {});
+  await runPhone(durationMs);
+  return Promise.race([promise, `pending after ${durationMs} ms`]);
+}

@@ -1,0 +1,52 @@
+import '../mocks/install';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { deliverFrames } from '../mocks/cameraView';
+import { phone, resetPhone } from '../mocks/phone';
+
+export const FRAME_INTERVAL_MS = 100;
+
+/** Advances the clock while each running camera delivers frames. */
+export async function runPhone(durationMs) {
+  const endsAt = Date.now() + durationMs;
+  while (Date.now() < endsAt) {
+    await act(async () => {
+      deliverFrames();
+      await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
+    });
+  }
+}
+
+export function setCameraDevices(devices) {
+  phone.devices = devices;
+  act(() => DeviceEventEmitter.emit('CameraDevicesChanged', devices));
+}
+
+/** Each inference blocks the camera thread while JavaScript's timers run. */
+export function setInferenceDuration(durationMs) {
+  phone.onInference = () => jest.advanceTimersByTime(durationMs);
+}
+
+export function failEachInference() {
+  phone.onInference = () => {
+    throw new Error('TFLite: Failed to run TFLite Model!');
+  };
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest
+    .spyOn(global.ErrorUtils, 'reportFatalError')
+    .mockImplementation(() => {});
+  jest.clearAllMocks();
+  resetPhone();
+  setCameraDevices(phone.devices);
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  // VisionCamera reports an error that leaves the frame processor here.
+  expect(global.ErrorUtils.reportFatalError).not.toHaveBeenCalled();
+});
