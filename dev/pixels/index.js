@@ -1,2 +1,2 @@
 export { decodeQrTexts } from './decodeQrTexts';
-export { createPixelDetector } from './pixelDetector';
+export { APP_STAGES, createPixelDetector } from './pixelDetector';

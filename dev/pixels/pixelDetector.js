@@ -5,12 +5,18 @@ import { readModelSpec } from '../../src/services/detection/modelSpec';
 import { resizeCrop } from './resizeCrop';
 import { runModel } from './runModel';
 
+/** The stages of one detection, in order. */
+export const APP_STAGES = { planCrops, resizeCrop, runModel, interpretFrame };
+
 function describeTensor({ dtype, shape }) {
   return { dataType: dtype, shape: Array.from(shape) };
 }
 
-/** Runs the app's detection on RGBA images with a compiled LiteRT model. */
-export function createPixelDetector(model) {
+/**
+ * Runs the app's detection on RGBA images with a compiled LiteRT model. The
+ * benchmark passes `stages` to time them and to run its baseline.
+ */
+export function createPixelDetector(model, stages = APP_STAGES) {
   const { inputWidth } = readModelSpec({
     inputs: model.getInputDetails().map(describeTensor),
     outputs: model.getOutputDetails().map(describeTensor),
@@ -28,12 +34,15 @@ export function createPixelDetector(model) {
     };
     const inferences = [];
     let luminance;
-    for (const crop of planCrops(geometry)) {
-      const rgbBytes = resizeCrop(image, crop, inputWidth);
+    for (const crop of stages.planCrops(geometry)) {
+      const rgbBytes = stages.resizeCrop(image, crop, inputWidth);
       luminance ??= measureLuminance(rgbBytes);
-      inferences.push({ crop, outputs: await runModel(model, rgbBytes) });
+      inferences.push({
+        crop,
+        outputs: await stages.runModel(model, rgbBytes),
+      });
     }
-    return interpretFrame({ geometry, luminance, inferences });
+    return stages.interpretFrame({ geometry, luminance, inferences });
   }
 
   return { detectObjects };
