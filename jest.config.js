@@ -34,7 +34,10 @@ module.exports = {
     createNodeProject('scripts'),
     createNodeProject('project'),
     createNodeProject('bundles'),
-    createAppProject('acceptance', 'android'),
+    {
+      ...createAppProject('acceptance', 'android'),
+      fakeTimers: { enableGlobally: true },
+    },
     createAppProject('native', 'android'),
     createAppProject('native', 'ios'),
   ],

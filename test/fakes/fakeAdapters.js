@@ -1,0 +1,46 @@
+import {
+  GUIDANCE_RECORD,
+  SETTINGS_RECORD,
+} from '../../src/services/settings/records';
+import { createFakeCamera } from './fakeCamera';
+import { createFakeDetector } from './fakeDetector';
+import { createFakeQrScanner } from './fakeQrScanner';
+import { createFakeSpeech } from './fakeSpeech';
+import { createFakeStorage } from './fakeStorage';
+import {
+  createFakeAccessibility,
+  createFakeBackButton,
+  createFakeCameraPermission,
+  createFakeVibration,
+  createFakeWakeLock,
+} from './fakeSystem';
+
+/** `settings` and `guidance` are stored records, merged over the defaults. */
+export function createFakeAdapters({
+  frame,
+  settings,
+  guidance,
+  permissionStatus = 'granted',
+} = {}) {
+  const camera = createFakeCamera();
+  const storage = createFakeStorage();
+  camera.showFrame(frame);
+  if (settings) {
+    storage.writeRecord(SETTINGS_RECORD, settings);
+  }
+  if (guidance) {
+    storage.writeRecord(GUIDANCE_RECORD, guidance);
+  }
+  return {
+    camera,
+    storage,
+    detector: createFakeDetector(camera),
+    qrScanner: createFakeQrScanner(camera),
+    speech: createFakeSpeech(),
+    cameraPermission: createFakeCameraPermission(permissionStatus),
+    accessibility: createFakeAccessibility(),
+    backButton: createFakeBackButton(),
+    vibration: createFakeVibration(),
+    wakeLock: createFakeWakeLock(),
+  };
+}

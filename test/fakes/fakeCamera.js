@@ -1,0 +1,76 @@
+import { useEffect } from 'react';
+
+export const BACK_LENS = { facing: 'back', hasTorch: true };
+export const FRONT_LENS = { facing: 'front', hasTorch: false };
+
+const CAMERA_START_MS = 100;
+
+const EMPTY_FRAME = {
+  qrTexts: [],
+  detections: [],
+  luminance: 0.5,
+  deviceRotation: 0,
+};
+
+/** Delivers the frame that a test scripts with `showFrame`. */
+export function createFakeCamera() {
+  const lensListeners = new Set();
+  let lenses = [BACK_LENS, FRONT_LENS];
+
+  const camera = {
+    frame: EMPTY_FRAME,
+    isFailing: false,
+    stalledAt: null,
+    /** The props of the running preview, or null while it is released. */
+    activeProps: null,
+    mountCount: 0,
+    renderCount: 0,
+
+    CameraPreview,
+    getLenses: () => lenses,
+    getLastFrameAt: () => camera.stalledAt ?? Date.now(),
+    subscribeToLenses(listener) {
+      lensListeners.add(listener);
+      return () => lensListeners.delete(listener);
+    },
+
+    startPreview,
+    showFrame(frame) {
+      camera.frame = { ...EMPTY_FRAME, ...frame };
+    },
+    setLenses(newLenses) {
+      lenses = newLenses;
+      lensListeners.forEach(listener => listener());
+    },
+  };
+
+  /** Answers like a mounted preview, and returns the function that stops it. */
+  function startPreview({ onReady, onError }) {
+    camera.mountCount += 1;
+    const timeoutId = setTimeout(() => {
+      if (camera.isFailing) {
+        onError(new Error('The camera is in use'));
+      } else if (camera.stalledAt === null) {
+        onReady({ frameAspectRatio: 3 / 4 });
+      }
+    }, CAMERA_START_MS);
+    return () => clearTimeout(timeoutId);
+  }
+
+  function CameraPreview({ facing, isActive, isTorchOn, onReady, onError }) {
+    camera.renderCount += 1;
+
+    useEffect(() => {
+      camera.activeProps = isActive ? { facing, isTorchOn, onError } : null;
+      return () => {
+        camera.activeProps = null;
+      };
+    }, [facing, isActive, isTorchOn, onError]);
+
+    useEffect(() => startPreview({ onReady, onError }), [onReady, onError]);
+
+    return null;
+  }
+
+  return camera;
+}
