@@ -1,14 +1,11 @@
 // Installs the mocks where native code meets each library's real JavaScript.
 // Import this module before any module that imports one of those libraries.
 import { NativeModules } from 'react-native';
+import { CameraView } from './cameraView';
 import { nitroModulesProxy } from './nitroModules';
 import { cameraModules, visionCameraProxy } from './visionCamera';
 import { workletsApi } from './workletRuntime';
 
-jest.mock('react-native/Libraries/ReactNative/requireNativeComponent', () => ({
-  default: name =>
-    name === 'CameraView' ? require('./cameraView').CameraView : name,
-}));
 jest.mock('react-native-worklets-core/lib/commonjs/NativeWorklets', () => ({
   Worklets: global.Worklets,
 }));
@@ -30,6 +27,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 // Metro replaces an asset module with its id in the asset registry.
 jest.mock('../../../src/assets/models/detector.tflite', () => 1);
 
+jest
+  .spyOn(require('react-native'), 'requireNativeComponent', 'get')
+  .mockReturnValue(name => (name === 'CameraView' ? CameraView : name));
 Object.assign(NativeModules, cameraModules);
 Object.assign(global, {
   Worklets: workletsApi,

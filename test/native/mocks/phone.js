@@ -23,7 +23,7 @@ function createConditions() {
     isLyingFlat: false,
     // The marker's top left corner, in scene pixels from the center. No
     // rotation or mirror maps this position to itself.
-    markerOffset: { x: -5, y: -8 },
+    markerOffset: { x: -5, y: -7 },
     backgroundLevel: 128,
     qrValues: [],
 

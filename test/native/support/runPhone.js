@@ -2,6 +2,7 @@ import '../mocks/install';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { silenceConsole } from '../../support/silenceConsole';
 import { deliverFrames } from '../mocks/cameraView';
 import { phone, resetPhone } from '../mocks/phone';
 
@@ -34,9 +35,10 @@ export function failEachInference() {
   };
 }
 
+silenceConsole('warn');
+
 beforeEach(async () => {
   jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   jest
     .spyOn(global.ErrorUtils, 'reportFatalError')
     .mockImplementation(() => {});

@@ -1,0 +1,51 @@
+import { runPhone } from './runPhone';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+import { phone } from '../mocks/phone';
+
+/** Covers the camera's warm-up, the first cycle and its phrase. */
+export const LAUNCH_MS = 2500;
+/** Covers the default interval and one cycle. */
+export const CYCLE_MS = 4000;
+
+// A release build has no such wrapper, which holds its own wake lock.
+jest.mock('expo/src/launch/withDevTools', () => ({
+  withDevTools: component => component,
+}));
+
+// Each launch evaluates index.js again, as a new process would. Its imports keep
+// their instances, so that React and React Native load once.
+for (const moduleName of [
+  'expo',
+  'react-native/Libraries/ReactNative/AppRegistry',
+  '../../../App',
+  '../../../src/native/adapters',
+]) {
+  const moduleExports = jest.requireActual(moduleName);
+  jest.doMock(moduleName, () => moduleExports);
+}
+
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+
+/** Renders the component that index.js registers, and runs its first cycle. */
+export async function launchPhoneApp() {
+  jest.isolateModules(() => require('../../../index'));
+  const [, getRootComponent] = registerComponent.mock.lastCall;
+  const Root = getRootComponent();
+  render(<Root />);
+  await runPhone(LAUNCH_MS);
+}
+
+export function storeRecord({ key, schemaVersion, defaults }, values) {
+  const updatedAt = new Date().toISOString();
+  return AsyncStorage.setItem(
+    key,
+    JSON.stringify({ ...defaults, ...values, schemaVersion, updatedAt }),
+  );
+}
+
+/** Every text that has reached expo-speech's native module. */
+export function getSpokenTexts() {
+  return phone.utterances.map(({ text }) => text);
+}
