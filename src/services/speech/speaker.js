@@ -8,20 +8,40 @@ const CHUNK_PATTERN = /.{1,1900}(?=\s|$)|.{1,1900}/gsu;
 export function createSpeaker({ speech, accessibility, voiceList, getRate }) {
   let controller = new AbortController();
   let currentPhrase = Promise.resolve();
+  let isEngineFailing = false;
 
-  async function speakChunk(text, signal) {
+  async function tryVoices(text, signal) {
     for (const voice of voiceList.getVoices()) {
       const options = { voice, rate: getRate(), signal };
       const outcome = await speakUtterance(speech, text, options);
-      if (outcome === 'interrupted' || signal.aborted) {
-        return false;
+      if (signal.aborted) {
+        return 'interrupted';
       }
       if (outcome === 'finished') {
         voiceList.preferVoice(voice);
-        return true;
+      }
+      if (outcome !== 'failed') {
+        return outcome;
       }
     }
-    accessibility.announceText(text);
+    return 'failed';
+  }
+
+  async function speakChunk(text, signal) {
+    // A silent engine takes longer than an interval to time out, so the next
+    // result would interrupt this one before the screen reader received it.
+    const isAnnouncedFirst = isEngineFailing;
+    if (isAnnouncedFirst) {
+      accessibility.announceText(text);
+    }
+    const outcome = await tryVoices(text, signal);
+    if (outcome === 'interrupted') {
+      return false;
+    }
+    isEngineFailing = outcome === 'failed';
+    if (isEngineFailing && !isAnnouncedFirst) {
+      accessibility.announceText(text);
+    }
     return true;
   }
 
