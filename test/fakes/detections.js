@@ -13,3 +13,12 @@ export const CHAIR_FRAME = { detections: [createDetection('chair')] };
 export const PERSON_FRAME = { detections: [createDetection('person')] };
 export const QR_FRAME = { qrTexts: ['Ruang rapat 2'] };
 export const DARK_FRAME = { luminance: 0.02 };
+
+/** A chair on the left, and two people in the center. */
+export const ROOM_FRAME = {
+  detections: [
+    createDetection('person', { score: 0.9, centerX: 0.45 }),
+    createDetection('person', { score: 0.8, centerX: 0.6 }),
+    createDetection('chair', { score: 0.7, centerX: 0.2 }),
+  ],
+};

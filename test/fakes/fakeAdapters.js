@@ -15,12 +15,16 @@ import {
   createFakeWakeLock,
 } from './fakeSystem';
 
-/** `settings` and `guidance` are stored records, merged over the defaults. */
+/**
+ * `settings` and `guidance` are stored records, merged over the defaults.
+ * `faults` overrides members of the fakes: `{ camera: { isFailing: true } }`.
+ */
 export function createFakeAdapters({
   frame,
   settings,
   guidance,
   permissionStatus = 'granted',
+  faults = {},
 } = {}) {
   const camera = createFakeCamera();
   const storage = createFakeStorage();
@@ -31,7 +35,7 @@ export function createFakeAdapters({
   if (guidance) {
     storage.writeRecord(GUIDANCE_RECORD, guidance);
   }
-  return {
+  const adapters = {
     camera,
     storage,
     detector: createFakeDetector(camera),
@@ -43,4 +47,8 @@ export function createFakeAdapters({
     vibration: createFakeVibration(),
     wakeLock: createFakeWakeLock(),
   };
+  for (const [adapterName, members] of Object.entries(faults)) {
+    Object.assign(adapters[adapterName], members);
+  }
+  return adapters;
 }

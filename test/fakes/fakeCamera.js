@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 export const BACK_LENS = { facing: 'back', hasTorch: true };
-export const FRONT_LENS = { facing: 'front', hasTorch: false };
+const FRONT_LENS = { facing: 'front', hasTorch: false };
 
 const CAMERA_START_MS = 100;
 
@@ -15,9 +15,9 @@ const EMPTY_FRAME = {
 /** Delivers the frame that a test scripts with `showFrame`. */
 export function createFakeCamera() {
   const lensListeners = new Set();
-  let lenses = [BACK_LENS, FRONT_LENS];
 
   const camera = {
+    lenses: [BACK_LENS, FRONT_LENS],
     frame: EMPTY_FRAME,
     isFailing: false,
     stalledAt: null,
@@ -27,7 +27,7 @@ export function createFakeCamera() {
     renderCount: 0,
 
     CameraPreview,
-    getLenses: () => lenses,
+    getLenses: () => camera.lenses,
     getLastFrameAt: () => camera.stalledAt ?? Date.now(),
     subscribeToLenses(listener) {
       lensListeners.add(listener);
@@ -38,8 +38,8 @@ export function createFakeCamera() {
     showFrame(frame) {
       camera.frame = { ...EMPTY_FRAME, ...frame };
     },
-    setLenses(newLenses) {
-      lenses = newLenses;
+    setLenses(lenses) {
+      camera.lenses = lenses;
       lensListeners.forEach(listener => listener());
     },
   };

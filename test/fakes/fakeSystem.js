@@ -1,4 +1,4 @@
-export const PERMISSION_DIALOG_MS = 300;
+const PERMISSION_DIALOG_MS = 300;
 
 export function createFakeCameraPermission(initialStatus) {
   const permission = {

@@ -6,7 +6,7 @@ import { advanceTime, pressButton } from './userActions';
 /** Covers the camera start, "Kamera aktif", the first cycle and a short phrase. */
 export const FIRST_CYCLE_MS = 2000;
 
-export async function launchAppWithAdapters(adapters) {
+async function launchAppWithAdapters(adapters) {
   render(<App adapters={adapters} />);
   await advanceTime(FIRST_CYCLE_MS);
   return adapters;

@@ -37,8 +37,20 @@ export function getDrawnLabels() {
   );
 }
 
+export function getAccessibleName({ props }) {
+  return props['aria-label'] ?? props.accessibilityLabel ?? props.children;
+}
+
 /** The accessible name of the element that last took screen-reader focus. */
 export function getFocusedName(accessibility) {
-  const { props } = accessibility.focusedElements.at(-1);
-  return props['aria-label'] ?? props.accessibilityLabel ?? props.children;
+  return getAccessibleName(accessibility.focusedElements.at(-1));
+}
+
+/** The interval, speed and camera, as a screen reader announces them. */
+export function getSettingsValues() {
+  return [
+    getStepper('Interval').props['aria-valuetext'],
+    getStepper('Kecepatan suara').props['aria-valuetext'],
+    getAccessibleName(screen.getByRole('button', { selected: true })),
+  ];
 }

@@ -37,7 +37,9 @@ export async function tapStepButton(testId, tapCount = 1) {
 }
 
 export async function pressControl(role, name) {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  await act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
 }
 
 export function pressButton(name) {

@@ -1,0 +1,131 @@
+import { CHAIR_FRAME } from '../../fakes/detections';
+import { BACK_LENS } from '../../fakes/fakeCamera';
+import { installFakeTimers } from '../../support/installFakeTimers';
+import { silenceConsole } from '../../support/silenceConsole';
+import { advanceTime, launchScanner, leaveAndReturn } from './launchScanner';
+
+installFakeTimers();
+silenceConsole('warn');
+
+const CAMERA_ERROR = 'Kamera tidak dapat dibuka';
+
+function launchWithFailingCamera() {
+  return launchScanner({ faults: { camera: { isFailing: true } } });
+}
+
+test('a camera failure sets status and errorMessage', async () => {
+  const { scanner } = await launchWithFailingCamera();
+
+  expect(scanner.getState()).toMatchObject({
+    status: 'error',
+    errorMessage: CAMERA_ERROR,
+  });
+});
+
+test('the camera is remounted every 5 s during an outage', async () => {
+  const { camera } = await launchWithFailingCamera();
+
+  await advanceTime(15_000);
+
+  expect(camera.mountCount).toBe(4);
+});
+
+test('the error is spoken once per outage', async () => {
+  const { speech } = await launchWithFailingCamera();
+
+  await advanceTime(30_000);
+
+  expect(speech.getTexts()).toEqual([CAMERA_ERROR]);
+});
+
+test('there is no retry while the screen is inactive', async () => {
+  const { camera, scanner } = await launchWithFailingCamera();
+
+  scanner.setScreenActive(false);
+  await advanceTime(30_000);
+
+  expect(camera.mountCount).toBe(1);
+});
+
+test('a double-tap during an outage repeats the error', async () => {
+  const { scanner, speech } = await launchWithFailingCamera();
+
+  scanner.togglePause();
+  await advanceTime(0);
+
+  expect(speech.getTexts()).toEqual([CAMERA_ERROR, CAMERA_ERROR]);
+});
+
+test('a return to the screen during an outage repeats the error', async () => {
+  const { scanner, speech } = await launchWithFailingCamera();
+
+  await leaveAndReturn(scanner);
+
+  expect(speech.getTexts()).toEqual([CAMERA_ERROR, CAMERA_ERROR]);
+});
+
+test('a successful retry says "Kamera aktif"', async () => {
+  const { camera, speech } = await launchWithFailingCamera();
+
+  camera.isFailing = false;
+  await advanceTime(5000);
+
+  expect(speech.getTexts()).toEqual([CAMERA_ERROR, 'Kamera aktif']);
+});
+
+test('a paused scanner says "Dijeda" again after a recovery', async () => {
+  const { cameraSession, scanner, speech } = await launchScanner();
+  scanner.togglePause();
+
+  cameraSession.handleError(new Error('The camera was disconnected'));
+  await advanceTime(10_000);
+
+  expect(speech.getTexts().slice(-3)).toEqual([
+    CAMERA_ERROR,
+    'Kamera aktif',
+    'Dijeda',
+  ]);
+});
+
+test('frames that stop without an error are a failure', async () => {
+  const { camera, speech } = await launchScanner();
+
+  camera.stalledAt = Date.now();
+  await advanceTime(6000);
+
+  expect(speech.getLastText()).toBe(CAMERA_ERROR);
+});
+
+test('a camera that never delivers a first frame is a failure', async () => {
+  const { speech } = await launchScanner({
+    faults: { camera: { stalledAt: 0 } },
+  });
+
+  await advanceTime(7000);
+
+  expect(speech.getTexts()).toEqual([CAMERA_ERROR]);
+});
+
+test('scanning starts when an empty lens list fills', async () => {
+  const { camera, speech } = await launchScanner({
+    frame: CHAIR_FRAME,
+    faults: { camera: { lenses: [] } },
+  });
+
+  camera.setLenses([BACK_LENS]);
+  await advanceTime(2000);
+
+  expect(speech.getTexts()).toEqual(['Kamera aktif', '1 kursi']);
+});
+
+test('a missing stored lens is replaced by the other, and named', async () => {
+  const { speech } = await launchScanner({
+    settings: { cameraFacing: 'front' },
+    faults: { camera: { lenses: [BACK_LENS] } },
+  });
+
+  expect(speech.getTexts()).toEqual([
+    'Kamera aktif',
+    'Kamera depan tidak tersedia, memakai kamera belakang',
+  ]);
+});

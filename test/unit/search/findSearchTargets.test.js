@@ -1,0 +1,25 @@
+import { findSearchTargets } from '../../../src/services/search/findSearchTargets';
+
+function findLabels(query) {
+  const { everydayLabels, otherLabels } = findSearchTargets(query);
+  return [...everydayLabels, ...otherLabels];
+}
+
+test('an empty query lists each of the 80 classes once', () => {
+  expect(new Set(findLabels('')).size).toBe(80);
+});
+
+test.each([
+  ['the start of a name', 'kuc', 'cat'],
+  ['a later word of a name', 'motor', 'motorcycle'],
+  ['dictated text', ' Kursi. ', 'chair'],
+  ['a synonym', 'hp', 'cell phone'],
+  ['an English loanword', 'keyboard', 'keyboard'],
+  ['a name without its hyphen', 'layang layang', 'kite'],
+])('matches %s', (_, query, expectedLabel) => {
+  expect(findLabels(query)).toEqual([expectedLabel]);
+});
+
+test('an object that the model does not know matches nothing', () => {
+  expect(findLabels('pintu')).toEqual([]);
+});
