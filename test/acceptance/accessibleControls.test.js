@@ -69,7 +69,9 @@ describe.each([
     'Settings, one lens without a torch',
     () =>
       launchSettings({
-        faults: { camera: { lenses: [{ facing: 'back', hasTorch: false }] } },
+        overrides: {
+          camera: { lenses: [{ facing: 'back', hasTorch: false }] },
+        },
       }),
   ],
   ['Reset dialog', () => openFromSettings('Kembalikan ke bawaan')],
@@ -77,7 +79,7 @@ describe.each([
   ['Help', () => openFromSettings('Bantuan')],
   [
     'App error',
-    () => launchApp({ faults: { camera: { CameraPreview: null } } }),
+    () => launchApp({ overrides: { camera: { CameraPreview: null } } }),
   ],
 ])('%s', (_, openScreen) => {
   test('every control has an Indonesian accessible name', async () => {

@@ -116,7 +116,7 @@ test.each([
     { voices: [ENGLISH_VOICE] },
   ],
 ])('shows "%s" for a %s with %j', async (text, adapterName, fault) => {
-  await launchApp({ faults: { [adapterName]: fault } });
+  await launchApp({ overrides: { [adapterName]: fault } });
 
   expect(screen.getByText(text)).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ async function launchInAirplaneMode(frame) {
     voices: [NETWORK_VOICE, LOCAL_VOICE],
     failingVoiceIds: [NETWORK_VOICE.identifier],
   };
-  const adapters = await launchApp({ frame, faults: { speech } });
+  const adapters = await launchApp({ frame, overrides: { speech } });
   await advanceTime(1000);
   return { ...adapters, requestNetwork };
 }

@@ -11,8 +11,10 @@ function throwError() {
   throw new Error('Unexpected failure');
 }
 
-const RENDER_ERROR = { faults: { camera: { CameraPreview: throwError } } };
-const SCAN_LOOP_ERROR = { faults: { qrScanner: { readQrTexts: throwError } } };
+const RENDER_ERROR = { overrides: { camera: { CameraPreview: throwError } } };
+const SCAN_LOOP_ERROR = {
+  overrides: { qrScanner: { readQrTexts: throwError } },
+};
 
 test.each([
   ['rendering', RENDER_ERROR],

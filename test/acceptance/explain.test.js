@@ -161,12 +161,12 @@ test.each([
   ],
   [
     'a failing detector',
-    { faults: { detector: { isFailing: true } } },
+    { overrides: { detector: { isFailing: true } } },
     'Pengenalan benda tidak tersedia',
   ],
   [
     'a camera that is starting',
-    { faults: { camera: { stalledAt: 0 } } },
+    { overrides: { camera: { stalledAt: 0 } } },
     'Membuka kamera',
   ],
 ])('%s gets an answer, not silence', async (_, options, expectedText) => {

@@ -97,7 +97,7 @@ describe('the speed sample', () => {
 });
 
 test('without a front camera, "Depan" is disabled and "tidak tersedia"', async () => {
-  await launchSettings({ faults: { camera: { lenses: [BACK_LENS] } } });
+  await launchSettings({ overrides: { camera: { lenses: [BACK_LENS] } } });
 
   expect(
     screen.getByRole('button', { name: 'Depan, tidak tersedia' }),

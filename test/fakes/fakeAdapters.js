@@ -17,14 +17,14 @@ import {
 
 /**
  * `settings` and `guidance` are stored records, merged over the defaults.
- * `faults` overrides members of the fakes: `{ camera: { isFailing: true } }`.
+ * `overrides` overrides members of the fakes: `{ camera: { isFailing: true } }`.
  */
 export function createFakeAdapters({
   frame,
   settings,
   guidance,
   permissionStatus = 'granted',
-  faults = {},
+  overrides = {},
 } = {}) {
   const camera = createFakeCamera();
   const storage = createFakeStorage();
@@ -47,7 +47,7 @@ export function createFakeAdapters({
     vibration: createFakeVibration(),
     wakeLock: createFakeWakeLock(),
   };
-  for (const [adapterName, members] of Object.entries(faults)) {
+  for (const [adapterName, members] of Object.entries(overrides)) {
     Object.assign(adapters[adapterName], members);
   }
   return adapters;

@@ -10,7 +10,7 @@ silenceConsole('warn');
 const CAMERA_ERROR = 'Kamera tidak dapat dibuka';
 
 function launchWithFailingCamera() {
-  return launchScanner({ faults: { camera: { isFailing: true } } });
+  return launchScanner({ overrides: { camera: { isFailing: true } } });
 }
 
 test('a camera failure sets status and errorMessage', async () => {
@@ -98,7 +98,7 @@ test('frames that stop without an error are a failure', async () => {
 
 test('a camera that never delivers a first frame is a failure', async () => {
   const { speech } = await launchScanner({
-    faults: { camera: { stalledAt: 0 } },
+    overrides: { camera: { stalledAt: 0 } },
   });
 
   await advanceTime(7000);
@@ -109,7 +109,7 @@ test('a camera that never delivers a first frame is a failure', async () => {
 test('scanning starts when an empty lens list fills', async () => {
   const { camera, speech } = await launchScanner({
     frame: CHAIR_FRAME,
-    faults: { camera: { lenses: [] } },
+    overrides: { camera: { lenses: [] } },
   });
 
   camera.setLenses([BACK_LENS]);
@@ -121,7 +121,7 @@ test('scanning starts when an empty lens list fills', async () => {
 test('a missing stored lens is replaced by the other, and named', async () => {
   const { speech } = await launchScanner({
     settings: { cameraFacing: 'front' },
-    faults: { camera: { lenses: [BACK_LENS] } },
+    overrides: { camera: { lenses: [BACK_LENS] } },
   });
 
   expect(speech.getTexts()).toEqual([

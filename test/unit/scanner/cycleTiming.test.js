@@ -16,7 +16,7 @@ function getGapMs([firstCall, secondCall]) {
 function launchSlowScanner(options) {
   return launchScanner({
     ...options,
-    faults: { detector: { durationMs: 4000 } },
+    overrides: { detector: { durationMs: 4000 } },
   });
 }
 

@@ -14,7 +14,7 @@ describe.each([
   ['never answers', { durationMs: Infinity }],
 ])('a detector that %s', (_, fault) => {
   async function launchWithFault() {
-    const app = await launchScanner({ faults: { detector: fault } });
+    const app = await launchScanner({ overrides: { detector: fault } });
     await advanceTime(60_000);
     return app;
   }
@@ -49,7 +49,7 @@ test('one failed detection is not reported', async () => {
 test('objects are spoken again when the detector recovers', async () => {
   const { detector, speech } = await launchScanner({
     frame: CHAIR_FRAME,
-    faults: { detector: { canLoad: false } },
+    overrides: { detector: { canLoad: false } },
   });
 
   detector.canLoad = true;

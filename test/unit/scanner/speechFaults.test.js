@@ -18,7 +18,7 @@ const NOTICE =
 function launchWithSpeech(speechChanges) {
   return launchScanner({
     frame: CHAIR_FRAME,
-    faults: { speech: speechChanges },
+    overrides: { speech: speechChanges },
   });
 }
 
