@@ -52,6 +52,7 @@ export const CHECKBOXES = {
   missingFrontCamera: 'Missing front camera',
   missingTorch: 'Missing torch',
   detectorFailure: 'Detector failure',
+  storageFailure: 'Storage write failure',
   renderCrash: 'Render crash',
   largeText: 'Text size 200%',
   background: 'App in background',

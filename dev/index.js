@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
+import { startAppStateSimulation } from './appState';
 import { createControlStore } from './controls';
 import { createOutputStore } from './outputs';
 import { ControlPanel } from './panel/ControlPanel';
@@ -11,6 +12,7 @@ const controls = createControlStore(new URLSearchParams(location.search));
 const outputs = createOutputStore();
 const adapters = createStandIns({ controls, outputs });
 
+startAppStateSimulation(controls);
 startTextScaling(controls);
 registerRootComponent(() => <App adapters={adapters} />);
 createRoot(document.getElementById('panel')).render(

@@ -63,6 +63,7 @@ export function SourceControls({ controls }) {
       <input
         ref={fileInputRef}
         type="file"
+        name="photo"
         accept="image/*"
         hidden
         onChange={selectPhoto}

@@ -10,6 +10,13 @@ import { createVision } from './vision';
 export function createStandIns({ controls, outputs }) {
   const frameStream = createFrameStream();
 
+  async function setItem(key, text) {
+    if (controls.getState().storageFailure) {
+      throw new Error('The storageFailure control is on');
+    }
+    localStorage.setItem(key, text);
+  }
+
   function vibrateOnce() {
     outputs.setState({ vibrationCount: outputs.getState().vibrationCount + 1 });
   }
@@ -30,7 +37,7 @@ export function createStandIns({ controls, outputs }) {
     speech: createSpeech({ controls, outputs }),
     storage: {
       getItem: async key => localStorage.getItem(key),
-      setItem: async (key, text) => localStorage.setItem(key, text),
+      setItem,
     },
     wakeLock: {
       acquireLock: async () => outputs.setState({ isWakeLockHeld: true }),
