@@ -6,14 +6,17 @@ import { URL } from 'whatwg-url-minimum';
 // The DNS limit. It also bounds normalization, which can expand a character
 // 18-fold, and Punycode encoding, which takes quadratic time.
 const MAX_HOST_LENGTH = 253;
+// Ends at the first delimiter after the host. The parser is slow on long paths.
+const SCHEME_AND_AUTHORITY = /^https?:[/\\\t\n\r]*[^/\\?#]*[/\\?#]?/i;
 const NON_ASCII_CHARACTERS = /[\u0080-\uffff]+/g;
 // IDNA drops invisible characters, except the two zero-width joiners.
 const IGNORABLE_CHARACTERS =
   /(?!\p{Join_Control})\p{Default_Ignorable_Code_Point}/gu;
 
-/** Returns the ASCII host that a browser would contact for `url`, or null. */
+/** Returns the ASCII host that a browser would contact for a web `url`, or null. */
 export function parseHost(url) {
-  const unicodeHost = URL.parse(url)?.hostname.replace(
+  const [urlStart] = url.match(SCHEME_AND_AUTHORITY);
+  const unicodeHost = URL.parse(urlStart)?.hostname.replace(
     IGNORABLE_CHARACTERS,
     '',
   );
