@@ -9,7 +9,7 @@ function planCenterCrop({ width, height }) {
 }
 
 function decodeFrame({ geometry, inferences: [inference] }) {
-  return { detections: decodeInference(inference, geometry) };
+  return decodeInference(inference, geometry);
 }
 
 /** One inference on the center square, the resize plugin's default crop. */

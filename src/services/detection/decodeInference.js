@@ -1,6 +1,8 @@
 import { LABEL_MAP, LABELS_BY_CLASS_INDEX } from '../../constants/labelMap';
 import { invertOrientation, orientBox } from './orientation';
 
+const WHOLE_INPUT = { x: 0, y: 0, w: 1, h: 1 };
+
 /** Reads one (ymin, xmin, ymax, xmax) row, clipped to the model input. */
 function readBox(boxes, index) {
   const y = Math.max(boxes[index * 4], 0);
@@ -21,7 +23,10 @@ function mapToPortraitFrame(inputBox, crop, geometry) {
   return orientBox(bufferBox, geometry);
 }
 
-/** Converts one inference's four output tensors to `Detection` records. */
+/**
+ * Converts one inference to a view: its `Detection` records and the `region`
+ * that the model saw, both normalized to the portrait frame.
+ */
 export function decodeInference({ crop, outputs }, geometry) {
   const [boxes, classIndexes, scores, [count]] = outputs;
   const detections = [];
@@ -37,5 +42,6 @@ export function decodeInference({ crop, outputs }, geometry) {
       });
     }
   }
-  return detections;
+  const region = mapToPortraitFrame(WHOLE_INPUT, crop, geometry);
+  return { region, detections };
 }
