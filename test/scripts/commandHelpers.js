@@ -1,0 +1,37 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+const ROOT_DIRECTORY = path.join(__dirname, '../..');
+// The bundled model ends with the shapes of its outputs; see its README.
+const SHAPES_BYTE_LENGTH = 48;
+
+export const MODEL_PATH = path.join(
+  ROOT_DIRECTORY,
+  'src/assets/models/detector.tflite',
+);
+
+export function getScenePath(fileName) {
+  return path.join(ROOT_DIRECTORY, 'dev/scenes', fileName);
+}
+
+export function runScript(name, scriptArguments) {
+  return spawnSync('npm', ['run', '-s', name, '--', ...scriptArguments], {
+    cwd: ROOT_DIRECTORY,
+    encoding: 'utf8',
+  });
+}
+
+/** Creates a directory that is removed after the calling file's tests. */
+export function createTemporaryDirectory() {
+  const directory = mkdtempSync(path.join(os.tmpdir(), 'lensuara-'));
+  afterAll(() => rmSync(directory, { recursive: true }));
+  return directory;
+}
+
+/** The bundled model as TensorFlow exports one: with empty output shapes. */
+export function readModelWithoutShapes() {
+  const bytes = readFileSync(MODEL_PATH);
+  return bytes.fill(0, bytes.length - SHAPES_BYTE_LENGTH);
+}
