@@ -14,9 +14,17 @@ export function createFrameStream() {
     return { image: context.getImageData(0, 0, width, height), deviceRotation };
   }
 
+  function rejectPendingReads() {
+    const error = new Error('The camera was released before the next frame');
+    pendingReads.splice(0).forEach(read => read.reject(error));
+  }
+
   function readNextFrame() {
     return new Promise((resolve, reject) => {
       pendingReads.push({ resolve, reject });
+      if (!currentFrame) {
+        rejectPendingReads();
+      }
     });
   }
 
@@ -28,8 +36,7 @@ export function createFrameStream() {
 
   function stopStream() {
     currentFrame = null;
-    const error = new Error('The camera was released before the next frame');
-    pendingReads.splice(0).forEach(read => read.reject(error));
+    rejectPendingReads();
   }
 
   return {

@@ -1,6 +1,11 @@
 /** The `detector` and `qrScanner` stand-ins, which share one Web Worker. */
 export function createVision({ controls, frameStream }) {
   const worker = new Worker(new URL('./visionWorker', window.location.href));
+  worker.onerror = () =>
+    controls.setState({
+      errorMessage:
+        "The detection worker failed. See Metro's output, then reload.",
+    });
 
   function callWorker(method, frame) {
     return new Promise((resolve, reject) => {
