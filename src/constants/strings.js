@@ -2,8 +2,7 @@
 export const phrases = {
   permissionPrompt:
     'Aplikasi membutuhkan izin kamera. Ketuk dua kali tombol di tengah layar.',
-  permissionBlocked:
-    'Izin kamera ditolak. Aktifkan di pengaturan ponsel, lalu kembali ke sini.',
+  permissionBlocked: 'Izin kamera ditolak. Aktifkan di pengaturan ponsel.',
   cameraActive: 'Kamera aktif',
   cameraStarting: 'Membuka kamera',
   cameraError: 'Kamera tidak dapat dibuka',
@@ -95,7 +94,7 @@ export const settingsStrings = {
   reset: 'Kembalikan ke bawaan',
   resetTitle: 'Kembalikan ke bawaan?',
   resetMessage:
-    'Interval 3 detik, kecepatan suara 1,0 kali, kamera belakang, panduan mati.',
+    'Interval 3 detik, kecepatan 1,0×, kamera belakang, panduan mati.',
   resetConfirm: 'Kembalikan',
   saveFailed:
     'Pengaturan gagal disimpan dan hanya berlaku sampai aplikasi ditutup.',

@@ -4,7 +4,7 @@ import { pressButton } from '../support/userActions';
 
 test.each([
   ['the gestures', 'Tekan lama'],
-  ['the known objects', /^anjing, apel, .*, zebra$/],
+  ['the known objects', /^kursi, bangku panjang, sofa/],
   ['the privacy promise', /tidak menyimpan atau mengirim/],
   ["the model's credit", /Google Coral, lisensi Apache 2\.0/],
   ['what the app cannot see', /pintu, tangga, atau lubang/],

@@ -8,8 +8,9 @@ import { NoticeBanner } from '../common/NoticeBanner';
 import { Pill } from '../common/Pill';
 import { Badge } from './Badge';
 import { QrBanner } from './QrBanner';
+import { PausedBadge } from './StatusMessage';
 
-export function CameraBanners({ qrText }) {
+export function CameraBanners({ qrText, hasPausedBadge }) {
   const { cameraSession, notices } = useServices();
   const { isTorchOn } = useStore(cameraSession);
   const noticeText = useStore(notices).visibleText;
@@ -17,6 +18,7 @@ export function CameraBanners({ qrText }) {
 
   return (
     <>
+      {hasPausedBadge && <PausedBadge />}
       {targetName && (
         <Badge
           icon={ScanSearch}

@@ -9,9 +9,12 @@ import { usePalette, useStyles } from '../../context/PaletteContext';
 import { useHasLargeText } from '../../hooks/useFontScale';
 import { GUTTER, radii } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
-import { LargeText } from '../common/LargeText';
+import { FittedText } from './FittedText';
 
-const MAX_LARGE_CAPTION_LENGTH = 40;
+/** Keeps "2 orang" and "di kiri" from breaking across lines. */
+function insertNoBreakSpaces(text) {
+  return text.replace(/(\d|\bdi) /g, '$1\u00a0');
+}
 
 /** The spoken result if there is one, and otherwise a hint about the silence. */
 function getCaption({ status, result, targetLabel, isDetectorAvailable }) {
@@ -29,6 +32,9 @@ function getCaption({ status, result, targetLabel, isDetectorAvailable }) {
   if (!isDetectorAvailable) {
     return { icon: QrCode, text: cameraStrings.qrOnly };
   }
+  if (!result) {
+    return { icon: Scan, text: cameraStrings.status.scanning };
+  }
   if (targetLabel) {
     const text = cameraStrings.formatTargetNotFound(LABEL_MAP[targetLabel]);
     return { icon: Scan, text };
@@ -45,8 +51,6 @@ export function Caption({ scannerState }) {
     return null;
   }
   const { icon: Icon, text, isResult } = caption;
-  const variant =
-    text.length > MAX_LARGE_CAPTION_LENGTH ? 'heading' : 'caption';
 
   return (
     <View style={styles.caption}>
@@ -54,9 +58,7 @@ export function Caption({ scannerState }) {
         <Icon color={isResult ? palette.accent : palette.secondaryText} />
       )}
       {isResult ? (
-        <LargeText variant={variant} style={styles.result}>
-          {text}
-        </LargeText>
+        <FittedText text={insertNoBreakSpaces(text)} style={styles.result} />
       ) : (
         <Text style={styles.hint}>{text}</Text>
       )}

@@ -20,10 +20,14 @@ export function StatusMessage({ status, errorMessage }) {
     case 'error':
       return <ErrorMessage title={errorMessage} />;
     case 'paused':
-      return <Badge icon={Pause} tone="notice" text={phrases.paused} />;
+      return <PausedBadge />;
     default:
       return null;
   }
+}
+
+export function PausedBadge() {
+  return <Badge icon={Pause} tone="notice" text={phrases.paused} />;
 }
 
 function StartingMessage() {

@@ -10,7 +10,7 @@ export function Banner({ icon, tone, children }) {
   const styles = useStyles(createStyles);
   return (
     <FadeIn accessible style={[styles.banner, { borderColor: palette[tone] }]}>
-      <IconTile icon={icon} tone={tone} />
+      {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.content}>{children}</View>
     </FadeIn>
   );

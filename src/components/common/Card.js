@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../context/PaletteContext';
 import { radii } from '../../theme/metrics';
@@ -7,9 +8,18 @@ export function Card({ children }) {
   return <View style={styles.card}>{children}</View>;
 }
 
-export function CardDivider() {
+/** A card with a divider between its rows. */
+export function ListCard({ children }) {
   const styles = useStyles(createStyles);
-  return <View style={styles.divider} />;
+  return (
+    <Card>
+      {Children.toArray(children).map((row, index) => (
+        <View key={row.key} style={index > 0 && styles.dividedRow}>
+          {row}
+        </View>
+      ))}
+    </Card>
+  );
 }
 
 const createStyles = palette =>
@@ -22,5 +32,5 @@ const createStyles = palette =>
       boxShadow: `0 2px 6px ${palette.shadow}`,
       overflow: 'hidden',
     },
-    divider: { backgroundColor: palette.border, height: 1 },
+    dividedRow: { borderTopColor: palette.border, borderTopWidth: 1 },
   });

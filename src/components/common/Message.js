@@ -1,6 +1,5 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStyles } from '../../context/PaletteContext';
-import { typography } from '../../theme/typography';
 import { LargeText } from './LargeText';
 
 export function MessageTitle({ variant = 'title', ...textProps }) {
@@ -17,15 +16,15 @@ export function MessageTitle({ variant = 'title', ...textProps }) {
 
 export function MessageBody({ children }) {
   const styles = useStyles(createStyles);
-  return <Text style={styles.body}>{children}</Text>;
+  return (
+    <LargeText variant="body" style={styles.body}>
+      {children}
+    </LargeText>
+  );
 }
 
 const createStyles = palette =>
   StyleSheet.create({
     title: { textAlign: 'center' },
-    body: {
-      ...typography.body,
-      color: palette.secondaryText,
-      textAlign: 'center',
-    },
+    body: { color: palette.secondaryText, textAlign: 'center' },
   });

@@ -1,32 +1,25 @@
-import { StyleSheet, Text } from 'react-native';
 import { helpStrings } from '../../constants/helpStrings';
 import { LABEL_MAP } from '../../constants/labelMap';
-import { useStyles } from '../../context/PaletteContext';
-import { GUTTER } from '../../theme/metrics';
-import { typography } from '../../theme/typography';
-import { Card } from '../common/Card';
+import { OBJECT_CATEGORIES } from '../../constants/objectCategories';
+import { ListCard } from '../common/Card';
+import { CardRow } from '../common/CardRow';
+import { CATEGORY_ICONS } from '../common/objectIcons';
 import { Section } from '../common/Section';
 
-const OBJECT_NAMES = Object.values(LABEL_MAP).sort();
-
-// One paragraph, so that a screen reader skips the list in one swipe.
 export function KnownObjects() {
-  const styles = useStyles(createStyles);
+  const objectCount = Object.keys(LABEL_MAP).length;
   return (
-    <Section title={helpStrings.formatObjectsSection(OBJECT_NAMES.length)}>
-      <Card>
-        <Text style={styles.names}>{OBJECT_NAMES.join(', ')}</Text>
-      </Card>
+    <Section title={helpStrings.formatObjectsSection(objectCount)}>
+      <ListCard>
+        {Object.entries(OBJECT_CATEGORIES).map(([name, { title, labels }]) => (
+          <CardRow
+            key={name}
+            icon={CATEGORY_ICONS[name]}
+            title={title}
+            description={labels.map(label => LABEL_MAP[label]).join(', ')}
+          />
+        ))}
+      </ListCard>
     </Section>
   );
 }
-
-const createStyles = palette =>
-  StyleSheet.create({
-    names: {
-      ...typography.description,
-      color: palette.text,
-      lineHeight: 26,
-      padding: GUTTER,
-    },
-  });

@@ -1,11 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment } from 'react';
 import { LABEL_MAP } from '../../constants/labelMap';
 import { usePalette } from '../../context/PaletteContext';
-import { Card, CardDivider } from '../common/Card';
+import { ListCard } from '../common/Card';
 import { PressableCardRow } from '../common/CardRow';
+import { getObjectIcon } from '../common/objectIcons';
 import { Section } from '../common/Section';
-import { TARGET_ICONS } from './targetIcons';
 
 export function TargetSection({ title, labels, onSelect }) {
   const palette = usePalette();
@@ -14,20 +13,18 @@ export function TargetSection({ title, labels, onSelect }) {
   }
   return (
     <Section title={title}>
-      <Card>
+      <ListCard>
         {labels.map((label, index) => (
-          <Fragment key={label}>
-            {index > 0 && <CardDivider />}
-            <PressableCardRow
-              icon={TARGET_ICONS[label]}
-              title={LABEL_MAP[label]}
-              onPress={() => onSelect(label)}
-            >
-              <ChevronRight color={palette.secondaryText} />
-            </PressableCardRow>
-          </Fragment>
+          <PressableCardRow
+            key={label}
+            icon={getObjectIcon(label)}
+            title={LABEL_MAP[label]}
+            onPress={() => onSelect(label)}
+          >
+            <ChevronRight color={palette.secondaryText} />
+          </PressableCardRow>
         ))}
-      </Card>
+      </ListCard>
     </Section>
   );
 }

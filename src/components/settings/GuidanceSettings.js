@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useLenses } from '../../hooks/useLenses';
 import { useRecordFields } from '../../hooks/useRecordFields';
 import { selectLens } from '../../services/scanner/lenses';
-import { Card, CardDivider } from '../common/Card';
+import { ListCard } from '../common/Card';
 import { SwitchRow } from './SwitchRow';
 
 export function GuidanceSettings({ cameraFacing }) {
@@ -14,21 +14,19 @@ export function GuidanceSettings({ cameraFacing }) {
   const lens = selectLens(useLenses(), cameraFacing);
 
   return (
-    <Card>
+    <ListCard>
       <SwitchRow
         icon={Signpost}
         title={settingsStrings.directions}
         description={settingsStrings.directionsDescription}
         {...fields.isDirectionEnabled}
       />
-      <CardDivider />
       <SwitchRow
         icon={QrCode}
         title={settingsStrings.qrSummary}
         description={settingsStrings.qrSummaryDescription}
         {...fields.isQrSummaryEnabled}
       />
-      <CardDivider />
       <SwitchRow
         icon={Flashlight}
         title={settingsStrings.autoTorch}
@@ -36,6 +34,6 @@ export function GuidanceSettings({ cameraFacing }) {
         isAvailable={lens?.hasTorch ?? false}
         {...fields.isAutoTorchEnabled}
       />
-    </Card>
+    </ListCard>
   );
 }

@@ -7,7 +7,7 @@ import { helpStrings } from '../../constants/helpStrings';
 import { phrases, searchStrings } from '../../constants/strings';
 import { usePalette } from '../../context/PaletteContext';
 import { useObjectSearch } from '../../hooks/useObjectSearch';
-import { Card, CardDivider } from '../common/Card';
+import { ListCard } from '../common/Card';
 import { PressableCardRow } from '../common/CardRow';
 
 export function ToolLinks() {
@@ -17,7 +17,7 @@ export function ToolLinks() {
   const chevron = <ChevronRight color={palette.secondaryText} />;
 
   return (
-    <Card>
+    <ListCard>
       <PressableCardRow
         icon={ScanSearch}
         title={actionLabel}
@@ -30,7 +30,6 @@ export function ToolLinks() {
       >
         {targetName ? <CircleStop color={palette.danger} size={28} /> : chevron}
       </PressableCardRow>
-      <CardDivider />
       <PressableCardRow
         icon={CircleQuestionMark}
         title={helpStrings.title}
@@ -39,6 +38,6 @@ export function ToolLinks() {
       >
         {chevron}
       </PressableCardRow>
-    </Card>
+    </ListCard>
   );
 }

@@ -20,23 +20,32 @@ export function CameraScreen({ navigation }) {
   const [centerArea, handleCenterLayout] = useLayout();
   useWakeLock(isScreenActive);
 
+  // An explanation during a pause needs the center of the screen for its boxes.
+  const isExplainingWhilePaused = status === 'paused' && result !== null;
+  const centerStatus = isExplainingWhilePaused ? 'scanning' : status;
+
   return (
     <View style={styles.screen}>
       {isScreenActive && <StatusBar hidden />}
       <LivePreview />
-      <PreviewCover status={status} />
+      <PreviewCover status={centerStatus} />
       <DetectionOverlay
         detections={result?.detections}
         labelArea={centerArea}
       />
       <ScannerControl status={status} isScreenActive={isScreenActive} />
       <CameraLayout
-        banners={<CameraBanners qrText={bannerText} />}
+        banners={
+          <CameraBanners
+            qrText={bannerText}
+            hasPausedBadge={isExplainingWhilePaused}
+          />
+        }
         caption={<Caption scannerState={scannerState} />}
         button={<GearButton onPress={() => navigation.navigate('Settings')} />}
         onCenterLayout={handleCenterLayout}
       >
-        <StatusMessage status={status} errorMessage={errorMessage} />
+        <StatusMessage status={centerStatus} errorMessage={errorMessage} />
       </CameraLayout>
     </View>
   );

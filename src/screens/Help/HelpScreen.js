@@ -5,7 +5,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import Pointer from 'lucide-react-native/icons/pointer';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Card, CardDivider } from '../../components/common/Card';
+import { ListCard } from '../../components/common/Card';
 import { CardRow } from '../../components/common/CardRow';
 import { Section } from '../../components/common/Section';
 import { StackScreenLayout } from '../../components/common/StackScreenLayout';
@@ -16,31 +16,27 @@ export function HelpScreen() {
   return (
     <StackScreenLayout title={helpStrings.title}>
       <Section title={helpStrings.gesturesSection}>
-        <Card>
+        <ListCard>
           <CardRow icon={Pointer} {...helpStrings.doubleTap} />
-          <CardDivider />
           <CardRow icon={Hand} {...helpStrings.longPress} />
-          <CardDivider />
           <CardRow icon={PersonStanding} {...helpStrings.screenReader} />
-        </Card>
+        </ListCard>
       </Section>
       <Section title={helpStrings.limitsSection}>
-        <Card>
+        <ListCard>
           <CardRow
             icon={TriangleAlert}
             tone="notice"
             {...helpStrings.mobility}
           />
-          <CardDivider />
           <CardRow icon={CircleAlert} tone="notice" {...helpStrings.mistakes} />
-        </Card>
+        </ListCard>
       </Section>
       <Section title={helpStrings.aboutSection}>
-        <Card>
+        <ListCard>
           <CardRow icon={ShieldCheck} {...helpStrings.privacy} />
-          <CardDivider />
           <CardRow icon={Cpu} {...helpStrings.model} />
-        </Card>
+        </ListCard>
       </Section>
       <KnownObjects />
     </StackScreenLayout>

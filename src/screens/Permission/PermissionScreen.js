@@ -54,7 +54,7 @@ export function PermissionScreen() {
     >
       {isBlocked && <NoticeBanner text={phrases.permissionBlocked} />}
       {noticeText && <NoticeBanner text={noticeText} />}
-      <FeatureList />
+      {!isBlocked && !noticeText && <FeatureList />}
     </CenteredActionLayout>
   );
 }
