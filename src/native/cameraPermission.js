@@ -1,7 +1,9 @@
 import { Linking, Platform } from 'react-native';
 import { Camera } from 'react-native-vision-camera';
+import { applyTimeout } from '../utils/timers';
 
 const BLOCKED_FLAG_KEY = 'isCameraPermissionBlocked';
+const READ_TIMEOUT_MS = 3000;
 const STATUS_BY_SYSTEM_STATUS = {
   granted: 'granted',
   'not-determined': 'requestable',
@@ -44,9 +46,11 @@ function createAndroidPermission(storage) {
   }
 
   async function readBlockedFlag() {
-    const text = await storage
-      .getItem(BLOCKED_FLAG_KEY)
-      .catch(error => warnStorageFailure('getItem', error));
+    const text = await applyTimeout(storage.getItem(BLOCKED_FLAG_KEY), {
+      name: 'getItem',
+      timeoutMs: READ_TIMEOUT_MS,
+      signal: new AbortController().signal,
+    }).catch(error => warnStorageFailure('getItem', error));
     return text === 'true';
   }
 

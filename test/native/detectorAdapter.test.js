@@ -1,8 +1,12 @@
 import * as modelSpec from '../../src/services/detection/modelSpec';
 import { deliverFrames } from './mocks/cameraView';
 import { phone } from './mocks/phone';
-import { runUntilSettled, startCamera } from './support/mountCamera';
-import { failEachInference, runPhone } from './support/runPhone';
+import { startCamera } from './support/mountCamera';
+import {
+  failEachInference,
+  runPhone,
+  runUntilSettled,
+} from './support/runPhone';
 
 describe('loadModel', () => {
   test('concurrent and later calls share one load', async () => {

@@ -1,8 +1,9 @@
-import './support/runPhone';
+import './mocks/install';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
 import { createCameraPermission } from '../../src/native/cameraPermission';
 import { phone } from './mocks/phone';
+import { runUntilSettled } from './support/runPhone';
 
 const rejectAccess = () => Promise.reject(new Error('database is locked'));
 const FAILING_STORAGE = { getItem: rejectAccess, setItem: rejectAccess };
@@ -63,6 +64,16 @@ test('opens the system settings', () => {
   createCameraPermission(AsyncStorage).openSystemSettings();
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a fresh install is requestable when storage never answers', async () => {
+  const permission = createCameraPermission({
+    getItem: () => new Promise(() => {}),
+  });
+
+  expect(await runUntilSettled(permission.getPermissionStatus(), 3000)).toBe(
+    'requestable',
+  );
 });
 
 describe('when storage fails', () => {

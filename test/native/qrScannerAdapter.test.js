@@ -1,12 +1,9 @@
 import { phone } from './mocks/phone';
-import {
-  mountCamera,
-  runUntilSettled,
-  startCamera,
-} from './support/mountCamera';
+import { mountCamera, startCamera } from './support/mountCamera';
 import {
   FRAME_INTERVAL_MS,
   runPhone,
+  runUntilSettled,
   setInferenceDuration,
 } from './support/runPhone';
 

@@ -10,7 +10,7 @@ import { runPhone } from './support/runPhone';
 const ENGLISH_VOICE = { identifier: 'en-us-x-sfg-local', language: 'en-US' };
 
 async function launchWithVoice(voice) {
-  phone.getVoices = async () => [ENGLISH_VOICE, voice];
+  phone.voices = [ENGLISH_VOICE, voice];
   await launchPhoneApp();
 }
 

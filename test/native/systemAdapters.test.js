@@ -1,4 +1,4 @@
-import { runPhone } from './support/runPhone';
+import './mocks/install';
 import { renderHook } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
@@ -10,18 +10,21 @@ import {
 } from 'react-native';
 import { createNativeAdapters } from '../../src/native/adapters';
 import { phone } from './mocks/phone';
+import { runPhone } from './support/runPhone';
 
 const { speech, storage, wakeLock, vibration, backButton, accessibility } =
   createNativeAdapters();
 
 describe('speech', () => {
   test('passes the voice, the rate and the language in the form of the platform', () => {
-    speech.speakText('Dijeda', { voiceId: 'a', rate: 1.5, language: 'id-ID' });
+    const voiceId = phone.voices.at(-1).identifier;
+
+    speech.speakText('Dijeda', { voiceId, rate: 1.5, language: 'id-ID' });
 
     expect(phone.utterances).toEqual([
       {
         text: 'Dijeda',
-        voice: 'a',
+        voice: voiceId,
         rate: 1.5,
         language: Platform.select({ android: 'id', ios: 'id-ID' }),
       },

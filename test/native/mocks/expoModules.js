@@ -4,6 +4,17 @@ import { Platform } from 'react-native';
 import { phone } from './phone';
 
 const UTTERANCE_DURATION_MS = 500;
+const ANDROID_MAX_TEXT_LENGTH = 4000;
+
+function assertUtterance(text, voice) {
+  if (Platform.OS === 'android' && text.length > ANDROID_MAX_TEXT_LENGTH) {
+    throw new Error(`SpeechInputIsToLongException: ${text.length}`);
+  }
+  const isListed = phone.voices.some(({ identifier }) => identifier === voice);
+  if (Platform.OS === 'ios' && voice && !isListed) {
+    throw new Error(`InvalidVoiceException: ${voice}`);
+  }
+}
 
 function createSpeechModule() {
   const emitter = new EventEmitter();
@@ -24,6 +35,7 @@ function createSpeechModule() {
   }
 
   async function speak(id, text, { language, voice, rate }) {
+    assertUtterance(text, voice);
     phone.utterances.push({ text, language, voice, rate });
     if (phone.speechEngine === 'working') {
       phone.queuedUtteranceIds.push(id);

@@ -43,7 +43,8 @@ function createConditions() {
     modelLoadError: null,
     onInference: () => {},
 
-    getVoices: async () => VOICES,
+    voices: VOICES,
+    getVoices: async () => phone.voices,
     // 'working', 'failing' or 'unresponsive'
     speechEngine: 'working',
   };

@@ -1,8 +1,9 @@
-import { runPhone } from './runPhone';
+import '../mocks/install';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { phone } from '../mocks/phone';
+import { runPhone } from './runPhone';
 
 /** Covers the camera's warm-up, the first cycle and its phrase. */
 export const LAUNCH_MS = 2500;

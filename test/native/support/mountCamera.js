@@ -1,6 +1,7 @@
-import { runPhone } from './runPhone';
+import '../mocks/install';
 import { render, screen } from '@testing-library/react-native';
 import { createNativeAdapters } from '../../../src/native/adapters';
+import { runPhone } from './runPhone';
 
 /** Mounts the camera adapter without the app. */
 export function mountCamera(initialProps) {
@@ -28,11 +29,4 @@ export async function startCamera(initialProps) {
   const mountedCamera = mountCamera(initialProps);
   await runPhone(1500);
   return mountedCamera;
-}
-
-/** Runs the phone for `durationMs`, and returns the outcome of `promise`. */
-export async function runUntilSettled(promise, durationMs = 1500) {
-  promise.catch(() => {});
-  await runPhone(durationMs);
-  return Promise.race([promise, `pending after ${durationMs} ms`]);
 }

@@ -19,6 +19,13 @@ export async function runPhone(durationMs) {
   }
 }
 
+/** Runs the phone for `durationMs`, and returns the outcome of `promise`. */
+export async function runUntilSettled(promise, durationMs = 1500) {
+  promise.catch(() => {});
+  await runPhone(durationMs);
+  return Promise.race([promise, `pending after ${durationMs} ms`]);
+}
+
 export function setCameraDevices(devices) {
   phone.devices = devices;
   act(() => DeviceEventEmitter.emit('CameraDevicesChanged', devices));
