@@ -61,7 +61,7 @@ describe('inferences', () => {
   });
 
   test('none runs on a return to a QR code that the scanner reports late', async () => {
-    Object.assign(phone, { qrValues: ['Meja 2'], codeEventDelayMs: 700 });
+    Object.assign(phone, { qrValues: ['Meja 2'], codeEventDelayMs: 950 });
     await launchPhoneApp();
     await setAppState('background');
     await runPhone(CYCLE_MS);

@@ -1,6 +1,6 @@
 /* global performance */
 const EXPIRY_MS = 1000;
-// Focus, exposure and the decoder are still settling in the first frames.
+// The decoder loads with the first frame, and needs a sharper image than the model.
 const WARM_UP_MS = 1000;
 // Android scans a frame after the frame processor, and delivers the next frame
 // when that scan ends. The scan's event can arrive after that frame does.
