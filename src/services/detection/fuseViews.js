@@ -4,10 +4,10 @@ import { getArea, getContainment, getIou, intersectBoxes } from './boxOverlap';
 const MIN_CANDIDATE_SCORE = 0.2;
 const MATCH_IOU = 0.4;
 const MISS_SCORE = 0.1;
-const CALIBRATION_EXPONENT = 0.8;
+const SUPPORT_EXPONENT = 0.16;
 const DUPLICATE_IOU = 0.7;
 const DUPLICATE_CONTAINMENT = 0.8;
-const REPEATED_LABEL_GAIN = 1.5;
+const REPEATED_LABEL_GAIN = 1.25;
 
 function compareByScore(a, b) {
   return b.score - a.score;
@@ -63,8 +63,7 @@ function scoreCluster(cluster, box, views) {
     logScoreSum += weight * Math.log(member?.score ?? MISS_SCORE);
     weightSum += weight;
   }
-  // A score that several views agree on is more reliable than a single score.
-  return Math.exp(logScoreSum / weightSum) ** CALIBRATION_EXPONENT;
+  return Math.exp(logScoreSum / weightSum);
 }
 
 function mergeCluster(cluster, views) {
@@ -75,6 +74,23 @@ function mergeCluster(cluster, views) {
       : best,
   );
   return { label, labelId, score: scoreCluster(cluster, box, views), box };
+}
+
+function countBoxesByLabel(views) {
+  const boxCounts = new Map();
+  for (const { label } of views.flatMap(view => view.detections)) {
+    boxCounts.set(label, (boxCounts.get(label) ?? 0) + 1);
+  }
+  return boxCounts;
+}
+
+/**
+ * The model surrounds a real object with low-score boxes of its class, and a
+ * false one with few. More boxes per view raise the score toward 1.
+ */
+function applySupport(detection, boxesPerView) {
+  const root = Math.max(boxesPerView, 1) ** SUPPORT_EXPONENT;
+  return { ...detection, score: detection.score ** (1 / root) };
 }
 
 /**
@@ -121,8 +137,12 @@ function boostRepeatedLabels(sortedDetections) {
  * per object, highest score first. Regions and boxes share their coordinates.
  */
 export function fuseViews(views) {
+  const boxCounts = countBoxesByLabel(views);
   const detections = clusterCandidates(collectCandidates(views))
     .map(cluster => mergeCluster(cluster, views))
+    .map(detection =>
+      applySupport(detection, boxCounts.get(detection.label) / views.length),
+    )
     .sort(compareByScore);
   return boostRepeatedLabels(removeDuplicates(detections)).sort(compareByScore);
 }
