@@ -21,6 +21,7 @@ export const paymentStrings = {
   feeUnreadable: 'biaya layanan tidak terbaca',
   percent: 'persen',
   unknownCurrency: 'dalam mata uang yang tidak dikenal',
+  formatEstimate: money => `sekitar ${money}`,
   formatFee: fee => `biaya layanan ${fee}`,
 };
 

@@ -6,6 +6,8 @@ import { joinParts } from './speechFormat';
 export const LINK_START = /^(?=https?:|www\.)/i;
 
 const SCHEMELESS_LINK = /^www\./i;
+// A browser drops a line break, and so joins the next line to the host.
+const WHITESPACE_IN_AUTHORITY = /^https?:[/\\]*[^/\\?#\s]*\s/i;
 const IPV4_ADDRESS = /^\d+\.\d+\.\d+\.\d+$/;
 const PUNYCODE_LABEL = /(^|\.)xn--/;
 
@@ -13,7 +15,7 @@ const PUNYCODE_LABEL = /(^|\.)xn--/;
 export function explainLink(link) {
   const url = SCHEMELESS_LINK.test(link) ? `http://${link}` : link;
   const host = LINK_START.test(link) ? parseHost(url) : null;
-  if (!host) {
+  if (!host || WHITESPACE_IN_AUTHORITY.test(url)) {
     return null;
   }
 

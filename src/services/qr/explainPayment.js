@@ -36,6 +36,7 @@ const QRIS_ACCOUNT_PREFIX = '9360';
 
 // At most two decimals: "15.000" could mean fifteen or fifteen thousand.
 const DECIMAL = /^\d+(\.\d{0,2})?$/;
+const ZERO = /^0+(\.0*)?$/;
 const MAX_DECIMAL_LENGTH = 13;
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
 
@@ -99,7 +100,10 @@ function describeAmount(fields) {
   if (!fields.has(TAGS.amount)) {
     return paymentStrings.amountEnteredByPayer;
   }
-  return formatMoney(fields, TAGS.amount) ?? paymentStrings.amountUnreadable;
+  return (
+    formatMoney(fields, fields.get(TAGS.amount)) ??
+    paymentStrings.amountUnreadable
+  );
 }
 
 function describeFee(fields) {
@@ -109,20 +113,53 @@ function describeFee(fields) {
     case FEE_TYPES.tip:
       return paymentStrings.tipEnteredByPayer;
     case FEE_TYPES.fixed:
-      return formatFee(formatMoney(fields, TAGS.fixedFee));
+      return describeFixedFee(fields);
     case FEE_TYPES.percentage:
-      return formatFee(formatPercentage(fields.get(TAGS.percentageFee)));
+      return describePercentageFee(fields);
     default:
       return paymentStrings.feeUnreadable;
   }
 }
 
-function formatFee(fee) {
+function describeFixedFee(fields) {
+  const value = fields.get(TAGS.fixedFee);
+  if (ZERO.test(value)) {
+    return null;
+  }
+  const fee = formatMoney(fields, value);
   return fee ? paymentStrings.formatFee(fee) : paymentStrings.feeUnreadable;
 }
 
-function formatMoney(fields, tag) {
-  const decimal = formatDecimal(fields.get(tag));
+function describePercentageFee(fields) {
+  const value = fields.get(TAGS.percentageFee);
+  if (ZERO.test(value)) {
+    return null;
+  }
+  const percentage = formatPositiveNumber(value);
+  if (!percentage || Number(value) >= 100) {
+    return paymentStrings.feeUnreadable;
+  }
+  return joinParts([
+    paymentStrings.formatFee(`${percentage} ${paymentStrings.percent}`),
+    estimateFee(fields, Number(value)),
+  ]);
+}
+
+// An estimate, because each payment app rounds in its own way.
+function estimateFee(fields, percentage) {
+  const amount = fields.get(TAGS.amount);
+  if (!formatPositiveNumber(amount)) {
+    return null;
+  }
+  const fee = formatMoney(
+    fields,
+    ((Number(amount) * percentage) / 100).toFixed(0),
+  );
+  return fee && paymentStrings.formatEstimate(fee);
+}
+
+function formatMoney(fields, value) {
+  const decimal = formatPositiveNumber(value);
   const currencyName =
     currencyNames.get(fields.get(TAGS.currency)) ??
     paymentStrings.unknownCurrency;
@@ -130,15 +167,8 @@ function formatMoney(fields, tag) {
   return decimal ? `${decimal} ${currencyName}` : null;
 }
 
-function formatPercentage(value) {
-  const decimal = formatDecimal(value);
-  return decimal && Number(value) < 100
-    ? `${decimal} ${paymentStrings.percent}`
-    : null;
-}
-
 /** "15000.50" → "15.000,5". Returns null unless `value` is valid and above 0. */
-function formatDecimal(value = '') {
+function formatPositiveNumber(value = '') {
   const isValid = value.length <= MAX_DECIMAL_LENGTH && DECIMAL.test(value);
   if (!isValid || Number(value) === 0) {
     return null;

@@ -20,7 +20,7 @@ import { VISIBLE_CHARACTER } from './qrText';
 // prefix on. It returns null if the text only resembles its format.
 const FORMATS = [
   // Also matches after a caption, which would otherwise expose the password.
-  { prefix: /^WIFI:|\sWIFI:(?=[A-Z]:)/i, explainBody: explainWifi },
+  { prefix: /^WIFI:|\bWIFI:\s*(?=[A-Z]:)/i, explainBody: explainWifi },
   { prefix: /^(?=000201)/, explainBody: explainPayment },
   // Base64 of EMVCo's "CPV01" header. The body holds the customer's account.
   { prefix: /^hQVDUFYwM/, explainBody: () => paymentStrings.customerPresented },
@@ -38,8 +38,7 @@ const FORMATS = [
 
 /**
  * Explains QR text in one Indonesian string, for speech and for the banner.
- * Text in no known format is returned unchanged. The caller adds the prefix
- * and truncates.
+ * Text in no known format is returned unchanged.
  */
 export function explainQrText(text) {
   const startIndex = text.search(VISIBLE_CHARACTER);

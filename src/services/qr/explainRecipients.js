@@ -6,18 +6,17 @@ import { formatPhoneNumber, sanitizeText } from './speechFormat';
 const { kinds } = recipientStrings;
 // "SMSTO:number:message", "sms:number?body=message" or "sms:number&body=…".
 const SMS_MESSAGE_SEPARATOR = /[:?&]|;body=/i;
+// A word beside whitespace, as in "SMS: ketik REG", is not part of a number.
+const PROSE = /\s[a-z]|[a-z]\s/i;
 const RECIPIENT_HEADERS = ['to', 'cc', 'bcc'];
 
 export function explainTel(body) {
-  return describeRecipients(kinds.phone, [formatUriNumber(body)]);
+  return describeNumbers(kinds.phone, [body]);
 }
 
 export function explainSms(body) {
   const [numberList] = body.split(SMS_MESSAGE_SEPARATOR, 1);
-  return describeRecipients(
-    kinds.sms,
-    numberList.split(',').map(formatUriNumber),
-  );
+  return describeNumbers(kinds.sms, numberList.split(','));
 }
 
 export function explainMailto(body) {
@@ -31,6 +30,12 @@ export function explainMailto(body) {
 
 export function explainMatmsg(body) {
   return describeEmail(getValues(parseFields(body.toLowerCase()), 'TO'));
+}
+
+function describeNumbers(kind, uriNumbers) {
+  return uriNumbers.some(uriNumber => PROSE.test(uriNumber))
+    ? null
+    : describeRecipients(kind, uriNumbers.map(formatUriNumber));
 }
 
 /** Formats a percent-encoded "number;parameters". */

@@ -2,11 +2,14 @@ import { wifiStrings } from '../../constants/qrStrings';
 import { getValues, parseFields } from './parseFields';
 import { joinParts } from './speechFormat';
 
-const PASSWORD_KEY = /(P|PASS|PASSWORD):/i;
+const PASSWORD_KEY = /(P|PWD?|PASS|PASSWORD|SANDI):/i;
+// A typed sign instead of fields: "WiFi: name", then "Password: …".
+const TYPED_NAME = /^([^:;\n]+)\n(PWD?|PASS|PASSWORD|(KATA )?SANDI) ?:/i;
 
 /** Never returns null, since the raw text would then expose the password. */
 export function explainWifi(body) {
-  const name = findNetworkName(parseFields(body));
+  const name =
+    TYPED_NAME.exec(body)?.[1].trim() ?? findNetworkName(parseFields(body));
 
   return joinParts([
     wifiStrings.kind,

@@ -147,7 +147,7 @@ describe('fee', () => {
   test.each([
     [{ 55: '01' }, 'bisa ditambah tip'],
     [{ 55: '02', 56: '1000' }, 'biaya layanan 1.000 rupiah'],
-    [{ 55: '03', 57: '00.70' }, 'biaya layanan 0,7 persen'],
+    [{ 55: '03', 57: '00.70' }, 'biaya layanan 0,7 persen, sekitar 105 rupiah'],
     [{ 55: '02' }, 'biaya layanan tidak terbaca'],
     [{ 55: '02', 56: '1.000' }, 'biaya layanan tidak terbaca'],
     [{ 55: '03', 57: '100' }, 'biaya layanan tidak terbaca'],
@@ -155,6 +155,21 @@ describe('fee', () => {
   ])('says %j as "%s"', (overrides, expectedFee) => {
     expect(explainQris({ 54: '15000', ...overrides })).toBe(
       `QRIS, ${MERCHANT}, 15.000 rupiah, ${expectedFee}`,
+    );
+  });
+
+  test('says only the percentage when the payer enters the amount', () => {
+    expect(explainQris({ 55: '03', 57: '1' })).toMatch(
+      /, biaya layanan 1 persen$/,
+    );
+  });
+
+  test.each([
+    { 55: '02', 56: '0' },
+    { 55: '03', 57: '00.00' },
+  ])('omits the zero fee %j', overrides => {
+    expect(explainQris({ 54: '500', ...overrides })).toBe(
+      `QRIS, ${MERCHANT}, 500 rupiah`,
     );
   });
 });

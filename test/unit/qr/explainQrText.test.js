@@ -20,3 +20,11 @@ test('does not truncate a long text', () => {
 test('says that a blank code has no text', () => {
   expect(explainQrText(' \0')).toBe('tanpa teks');
 });
+
+test.each([
+  'https://tokosri.example\nEmail: sri@example.com',
+  'SMS: ketik REG kirim ke 4444',
+  'Tel: 022-123456\nAlamat: Jalan Riau 1',
+])('reads %j, which only starts like a format, as plain text', text => {
+  expect(explainQrText(text)).toBe(text);
+});

@@ -11,6 +11,9 @@ test.each([
     '\ufeff \n\0\u200bWIFI:S:Kopi Kita;P:rahasia;;',
   ],
   ['a leading caption', 'Selamat datang\nWIFI:S:Kopi Kita;P:rahasia;;'],
+  ['surrounding quotes', '"WIFI:S:Kopi Kita;P:rahasia;;"'],
+  ['a caption and a space', 'Scan:WIFI: S:Kopi Kita;P:rahasia;;'],
+  ['typed lines', 'WiFi: Kopi Kita\r\nPassword: rahasia'],
   ['"S:" in the password', 'WIFI:P:aS:b\\;S:rahasia;S:Kopi Kita;;'],
 ])('says only the network name of a code with %s', (_, text) => {
   expect(explainQrText(text)).toBe('Wi-Fi, nama jaringan Kopi Kita');
@@ -33,6 +36,7 @@ test.each([
   ['no name', 'WIFI:T:WPA;P:rahasia;;'],
   ['an empty name', 'WIFI:S:;P:rahasia;;'],
   ['no semicolon after the name', 'WIFI:S:Kopi P:rahasia;;'],
+  ['another password key in the name', 'WIFI:S:Kopi PW:rahasia;;'],
   ['an escaped semicolon after the name', 'WIFI:S:Kopi\\;P:rahasia;;'],
   ['an unescaped ";S:" in the password', 'WIFI:P:a;S:rahasia;S:Kopi;;'],
 ])('reads no field of a code with %s', (_, text) => {
