@@ -24,8 +24,9 @@ export const phrases = {
   frameDark:
     'Tidak ada benda yang dikenali. Terlalu gelap atau lensa tertutup.',
   recentQrPrefix: 'Terakhir dibaca, ',
-  searchEnded: 'Pencarian selesai',
+  searchEnded: 'Pencarian dihentikan',
   directions: { left: 'di kiri', center: 'di depan', right: 'di kanan' },
+  formatTargetNotFound: name => `Belum menemukan ${name}`,
   formatSearchTarget: name => `Mencari ${name}`,
 };
 
@@ -67,7 +68,6 @@ export const cameraStrings = {
   resumeHint: 'Ketuk dua kali untuk melanjutkan',
   errorAdvice: 'Tutup aplikasi lain yang memakai kamera.',
   formatRetryInterval: seconds => `Mencoba lagi setiap ${seconds} detik`,
-  formatTargetNotFound: name => `Belum menemukan ${name}`,
 };
 
 export const settingsStrings = {
@@ -112,7 +112,8 @@ export const searchStrings = {
   otherSection: 'Benda lain',
   emptyTitle: 'Benda itu belum dikenal',
   emptyAdvice: 'Coba nama lain, atau hapus teks untuk melihat semua benda.',
-  formatMatchCount: count => `${count} benda ditemukan`,
+  formatMatchCount: count =>
+    count > 0 ? `${count} pilihan` : searchStrings.emptyTitle,
 };
 
 export const errorStrings = {

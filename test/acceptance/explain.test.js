@@ -13,6 +13,7 @@ import {
   doubleTapPreview,
   longPressPreview,
   performScreenReaderAction,
+  setAppState,
 } from '../support/userActions';
 
 silenceConsole('warn');
@@ -78,6 +79,17 @@ describe('objects', () => {
     expect(detector.calls[callCount].startedAt).toBe(explanation.finishedAt);
   });
 
+  test('a request made while the camera starts is answered when it is ready', async () => {
+    const { speech } = await launchApp({ frame: CHAIR_FRAME });
+    await setAppState('background');
+    await setAppState('active');
+
+    await longPressPreview();
+    await advanceTime(1000);
+
+    expect(speech.getLastText()).toBe('1 kursi di depan');
+  });
+
   test('while paused, one frame is explained and scanning stays off', async () => {
     const { camera, speech } = await launchApp();
     await doubleTapPreview();
@@ -107,6 +119,16 @@ describe('a QR code', () => {
     await explainAtLaunch({ frame: LINK_FRAME });
 
     expect(screen.getByText('Tautan ke example.com')).toBeOnTheScreen();
+  });
+
+  test('is not followed at once by its raw text', async () => {
+    const { speech } = await launchApp({ frame: LINK_FRAME });
+    await advanceTime(12_000);
+
+    await requestExplanation();
+    await advanceTime(9000);
+
+    expect(speech.getLastText()).toBe('QR code, Tautan ke example.com');
   });
 
   test('with plain text is read in full', async () => {

@@ -1,5 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { CHAIR_FRAME, QR_FRAME, ROOM_FRAME } from '../fakes/detections';
+import {
+  CHAIR_FRAME,
+  DARK_FRAME,
+  QR_FRAME,
+  ROOM_FRAME,
+} from '../fakes/detections';
 import { launchApp, launchSettings, relaunchApp } from '../support/launchApp';
 import {
   getAccessibleName,
@@ -71,7 +76,7 @@ describe('the list', () => {
 
     typeQuery('sepeda');
 
-    expect(accessibility.announcements).toEqual(['2 benda ditemukan']);
+    expect(accessibility.announcements).toEqual(['2 pilihan']);
   });
 });
 
@@ -139,10 +144,21 @@ describe('a search', () => {
 
     for (const frame of [{}, CHAIR_FRAME]) {
       camera.showFrame(frame);
-      await advanceTime(1500);
+      await advanceTime(2500);
     }
 
     expect(speech.countText('1 kursi di depan')).toBe(2);
+  });
+
+  test.each([
+    ['an absent target', {}, /^Belum menemukan kursi$/],
+    ['a covered lens', DARK_FRAME, /lensa tertutup/],
+  ])('does not stay silent about %s', async (_, frame, expectedPhrase) => {
+    const { speech } = await searchForChair(frame);
+
+    await advanceTime(10_000);
+
+    expect(speech.getLastText()).toMatch(expectedPhrase);
   });
 
   test('is not restored at launch', async () => {
@@ -155,14 +171,14 @@ describe('a search', () => {
 });
 
 describe('ending a search', () => {
-  async function endInSettings() {
+  async function stopSearchInSettings() {
     await pressButton('Pengaturan');
     await pressButton('Berhenti mencari');
     await pressButton('Kembali');
   }
 
   test.each([
-    ['the Settings row', endInSettings],
+    ['the Settings row', stopSearchInSettings],
     [
       'the screen-reader action',
       () => performScreenReaderAction(getScannerControl(), 'Berhenti mencari'),
@@ -178,8 +194,21 @@ describe('ending a search', () => {
     await advanceTime(4000);
 
     expect(speech.getTexts().slice(-2)).toEqual([
-      'Pencarian selesai',
+      'Pencarian dihentikan',
       '2 orang, 1 kursi',
+    ]);
+  });
+
+  test('while paused says "Dijeda" again', async () => {
+    const { speech } = await searchForChair();
+    await doubleTapPreview();
+
+    await performScreenReaderAction(getScannerControl(), 'Berhenti mencari');
+    await advanceTime(2000);
+
+    expect(speech.getTexts().slice(-2)).toEqual([
+      'Pencarian dihentikan',
+      'Dijeda',
     ]);
   });
 

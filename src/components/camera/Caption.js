@@ -4,7 +4,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { StyleSheet, Text, View } from 'react-native';
 import { LABEL_MAP } from '../../constants/labelMap';
-import { cameraStrings } from '../../constants/strings';
+import { cameraStrings, phrases } from '../../constants/strings';
 import { usePalette, useStyles } from '../../context/PaletteContext';
 import { useHasLargeText } from '../../hooks/useFontScale';
 import { GUTTER, radii } from '../../theme/metrics';
@@ -36,7 +36,7 @@ function getCaption({ status, result, targetLabel, isDetectorAvailable }) {
     return { icon: Scan, text: cameraStrings.status.scanning };
   }
   if (targetLabel) {
-    const text = cameraStrings.formatTargetNotFound(LABEL_MAP[targetLabel]);
+    const text = phrases.formatTargetNotFound(LABEL_MAP[targetLabel]);
     return { icon: Scan, text };
   }
   return { icon: Scan, text: cameraStrings.nothingFound };

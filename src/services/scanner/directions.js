@@ -1,7 +1,8 @@
-import { phrases } from '../../constants/strings';
-import { formatGroup, groupDetections } from './summary';
+import { clamp } from '../../utils/clamp';
+import { orientBox } from '../detection/orientation';
+import { filterDetections } from './summary';
 
-// Each direction covers a third of the frame, listed from left to right.
+// Each direction covers a third of the frame.
 const ZONES = {
   left: { start: 0, end: 1 / 3 },
   center: { start: 1 / 3, end: 2 / 3 },
@@ -13,19 +14,16 @@ const HYSTERESIS_MARGIN = 0.06;
 // The farthest that one object is assumed to move between two cycles.
 const MAX_TRACKING_DISTANCE = 0.15;
 
-/** The box's center from the user's point of view: 0 is left, 1 is right. */
-function getPosition({ x, y, w, h }, { facing, deviceRotation }) {
-  const centerX = x + w / 2;
-  const centerY = y + h / 2;
-  const uprightXByRotation = {
-    0: centerX,
-    90: 1 - centerY,
-    180: 1 - centerX,
-    270: centerY,
-  };
-  const uprightX = uprightXByRotation[deviceRotation];
+/** Where the box is from the user's point of view: 0 is left, 1 is right. */
+function getPosition(box, { facing, deviceRotation }) {
   // The front lens faces the user, so its left is the user's right.
-  return facing === 'front' ? 1 - uprightX : uprightX;
+  const { x, w } = orientBox(box, {
+    rotation: deviceRotation,
+    isMirrored: facing === 'front',
+  });
+  // Of the box's middle half, the point nearest to straight ahead. By its
+  // center alone, a wide obstacle across the user's path would be to one side.
+  return clamp(0.5, x + w / 4, x + (3 * w) / 4);
 }
 
 function isInZone(position, direction, margin = 0) {
@@ -33,53 +31,40 @@ function isInZone(position, direction, margin = 0) {
   return position >= start - margin && position <= end + margin;
 }
 
-function findPreviousDirection(label, position, previousDetections) {
+function selectDirection(position, previousDetections) {
   const getDistance = previous => Math.abs(previous.position - position);
   const [nearest] = previousDetections
-    .filter(previous => previous.label === label)
     .filter(previous => getDistance(previous) <= MAX_TRACKING_DISTANCE)
     .sort((a, b) => getDistance(a) - getDistance(b));
-  return nearest?.direction;
+  if (nearest && isInZone(position, nearest.direction, HYSTERESIS_MARGIN)) {
+    return nearest.direction;
+  }
+  return DIRECTIONS.find(direction => isInZone(position, direction));
 }
 
-/**
- * Adds `position` and `direction` to each detection. `previousDetections` is
- * this function's output for the previous cycle.
- */
-export function locateDetections(
-  detections,
-  viewpoint,
-  previousDetections = [],
-) {
-  return detections.map(detection => {
-    const position = getPosition(detection.box, viewpoint);
-    const previousDirection = findPreviousDirection(
-      detection.label,
-      position,
-      previousDetections,
-    );
-    const direction =
-      previousDirection &&
-      isInZone(position, previousDirection, HYSTERESIS_MARGIN)
-        ? previousDirection
-        : DIRECTIONS.find(candidate => isInZone(position, candidate));
-    return { ...detection, position, direction };
-  });
-}
+/** Remembers each label's last positions, so that a direction does not flip. */
+export function createDirectionTracker() {
+  const previousDetectionsByLabel = new Map();
 
-/** For example "1 kursi di kiri, 2 orang di depan", from left to right. */
-export function summarizeDirections(locatedDetections) {
-  const spokenLabels = groupDetections(locatedDetections).map(
-    group => group.label,
-  );
-  return DIRECTIONS.flatMap(direction => {
-    const detectionsInZone = locatedDetections.filter(
-      detection =>
-        detection.direction === direction &&
-        spokenLabels.includes(detection.label),
+  /** The observation's confident detections, with `position` and `direction`. */
+  function locateDetections(observation) {
+    const detections = filterDetections(observation.detections).map(
+      detection => {
+        const position = getPosition(detection.box, observation);
+        const previousDetections =
+          previousDetectionsByLabel.get(detection.label) ?? [];
+        const direction = selectDirection(position, previousDetections);
+        return { ...detection, position, direction };
+      },
     );
-    return groupDetections(detectionsInZone).map(
-      group => `${formatGroup(group)} ${phrases.directions[direction]}`,
-    );
-  }).join(', ');
+    for (const { label } of detections) {
+      previousDetectionsByLabel.set(
+        label,
+        detections.filter(detection => detection.label === label),
+      );
+    }
+    return detections;
+  }
+
+  return { locateDetections };
 }

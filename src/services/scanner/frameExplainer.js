@@ -1,37 +1,38 @@
 import { qrStrings } from '../../constants/qrStrings';
 import { phrases } from '../../constants/strings';
 import { explainQrText } from '../qr/explainQrText';
-import { isFrameDark } from './darkness';
-import { locateDetections, summarizeDirections } from './directions';
-import { createScanResult } from './scanResult';
-
-function describeScene(detections, observation) {
-  if (detections.length > 0) {
-    return summarizeDirections(locateDetections(detections, observation));
-  }
-  if (observation.hasDetectorFailed) {
-    return phrases.detectorUnavailable;
-  }
-  return isFrameDark(observation) ? phrases.frameDark : phrases.nothingFound;
-}
+import { describeFrameFault } from './frameFault';
+import { createObjectResult, createQrResult } from './scanResult';
+import { summarizeLeftToRight } from './summary';
 
 /** "Jelaskan": reads a frame on demand, and always answers. */
 export function createFrameExplainer({
   frameReader,
+  directionTracker,
   display,
+  announcer,
   recentQrCode,
   speaker,
 }) {
-  function presentResult(result) {
+  async function explainQrCode(qrText, phrasePrefix) {
+    const explanation = explainQrText(qrText);
+    const result = createQrResult(qrText, phrasePrefix + explanation);
     display.showResult(result);
-    speaker.speakPhrase(result.spokenText);
+    display.showBanner(explanation);
+    if (await speaker.speakPhrase(result.spokenText)) {
+      // Otherwise the raw text would follow its explanation at once.
+      announcer.suppressRepeats(result);
+    }
   }
 
-  function presentQrCode(qrText, phrasePrefix) {
-    const explanation = explainQrText(qrText);
-    const describeQr = () => phrasePrefix + explanation;
-    display.showBanner(explanation);
-    presentResult(createScanResult({ qrText }, { describeQr }));
+  async function explainObjects(observation) {
+    const detections = directionTracker.locateDetections(observation);
+    const spokenText =
+      detections.length > 0
+        ? summarizeLeftToRight(detections)
+        : (describeFrameFault(observation) ?? phrases.nothingFound);
+    display.showResult(createObjectResult(detections, spokenText));
+    await speaker.speakPhrase(spokenText);
   }
 
   /** Resolves when the explanation has been spoken or interrupted. */
@@ -46,18 +47,16 @@ export function createFrameExplainer({
       return;
     }
     if (observation.qrText !== null) {
-      presentQrCode(observation.qrText, qrStrings.phrasePrefix);
+      const speech = explainQrCode(observation.qrText, qrStrings.phrasePrefix);
       recentQrCode.rememberText(observation.qrText);
+      await speech;
     } else if (recentQrText !== null) {
-      presentQrCode(recentQrText, phrases.recentQrPrefix);
-      // The next request then explains the scene instead.
+      // The next request then explains the objects instead.
       recentQrCode.clearText();
+      await explainQrCode(recentQrText, phrases.recentQrPrefix);
     } else {
-      const describeObjects = detections =>
-        describeScene(detections, observation);
-      presentResult(createScanResult(observation, { describeObjects }));
+      await explainObjects(observation);
     }
-    await speaker.waitForPhraseEnd();
   }
 
   return { explainFrame };

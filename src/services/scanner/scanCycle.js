@@ -2,9 +2,8 @@ import { phrases } from '../../constants/strings';
 import { explainQrText } from '../qr/explainQrText';
 import { formatQrPhrase } from '../qr/qrText';
 import { isFrameDark } from './darkness';
-import { locateDetections, summarizeDirections } from './directions';
-import { createScanResult } from './scanResult';
-import { filterDetections, summarizeDetections } from './summary';
+import { createObjectResult, createQrResult } from './scanResult';
+import { summarizeDetections, summarizeDirections } from './summary';
 
 const SEARCH_INTERVAL_MS = 1000;
 
@@ -19,54 +18,32 @@ export function createScanCycle({
   announcer,
   recentQrCode,
   speaker,
-  vibration,
+  directionTracker,
+  searchFeedback,
 }) {
-  function presentQrCode(observation) {
+  async function presentQrCode(qrText) {
     const text = guidance.getValues().isQrSummaryEnabled
-      ? explainQrText(observation.qrText)
-      : observation.qrText;
-    const result = createScanResult(observation, {
-      describeQr: () => formatQrPhrase(text),
-    });
+      ? explainQrText(qrText)
+      : qrText;
+    const result = createQrResult(qrText, formatQrPhrase(text));
     display.showResult(result);
     display.showBanner(text);
-    announcer.announceResult(result);
-    recentQrCode.rememberText(result.qrText);
+    const announcement = announcer.announceResult(result);
+    recentQrCode.rememberText(qrText);
+    // A summary is short and ends with the amount, so no cycle interrupts it.
+    if (text !== qrText) {
+      await announcement;
+    }
   }
 
   function presentObjects(observation) {
-    const { targetLabel, result: previousResult } = store.getState();
-    const detections = locateDetections(
-      filterDetections(observation.detections).filter(
-        detection => !targetLabel || detection.label === targetLabel,
-      ),
-      observation,
-      previousResult?.detections,
-    );
-    const hasDirections =
-      targetLabel || guidance.getValues().isDirectionEnabled;
-    const result = createScanResult(
-      { ...observation, detections },
-      {
-        describeObjects: hasDirections
-          ? summarizeDirections
-          : summarizeDetections,
-      },
-    );
+    const detections = directionTracker.locateDetections(observation);
+    const spokenText = guidance.getValues().isDirectionEnabled
+      ? summarizeDirections(detections)
+      : summarizeDetections(detections);
+    const result = createObjectResult(detections, spokenText);
     display.showResult(result);
     announcer.announceResult(result);
-    if (targetLabel) {
-      signalSearchProgress(detections);
-    }
-  }
-
-  function signalSearchProgress(detections) {
-    if (detections.length === 0) {
-      // A target that comes back into view is news, not a repeat.
-      announcer.clearRepeatSuppression();
-    } else if (detections.some(({ direction }) => direction === 'center')) {
-      vibration.vibrateOnce();
-    }
   }
 
   function needsTorch(observation) {
@@ -92,11 +69,13 @@ export function createScanCycle({
       return;
     }
     if (observation.qrText !== null) {
-      presentQrCode(observation);
+      await presentQrCode(observation.qrText);
     } else if (needsTorch(observation)) {
       cameraSession.setTorch(true);
       display.showResult(null);
       await speaker.speakPhrase(phrases.torchOn);
+    } else if (targetLabel) {
+      await searchFeedback.presentTarget(observation, targetLabel);
     } else {
       presentObjects(observation);
     }

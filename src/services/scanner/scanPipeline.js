@@ -1,4 +1,5 @@
 import { phrases } from '../../constants/strings';
+import { createDirectionTracker } from './directions';
 import { createFrameExplainer } from './frameExplainer';
 import { createFrameReader } from './frameReader';
 import { createGuardedDetector } from './guardedDetector';
@@ -6,6 +7,7 @@ import { createRecentQrCode } from './recentQrCode';
 import { createResultAnnouncer } from './resultAnnouncer';
 import { createResultDisplay } from './resultDisplay';
 import { createScanCycle } from './scanCycle';
+import { createSearchFeedback } from './searchFeedback';
 
 /** Connects the steps from a frame to speech and screen. It has no loop. */
 export function createScanPipeline({
@@ -38,7 +40,14 @@ export function createScanPipeline({
   const display = createResultDisplay(store);
   const announcer = createResultAnnouncer({ store, speaker });
   const recentQrCode = createRecentQrCode(speaker);
-  const sharedSteps = { frameReader, display, recentQrCode, speaker };
+  const sharedSteps = {
+    frameReader,
+    directionTracker: createDirectionTracker(),
+    display,
+    announcer,
+    recentQrCode,
+    speaker,
+  };
 
   const { explainFrame } = createFrameExplainer(sharedSteps);
   const { runCycle } = createScanCycle({
@@ -47,14 +56,17 @@ export function createScanPipeline({
     settings,
     guidance,
     cameraSession,
-    announcer,
-    vibration: adapters.vibration,
+    searchFeedback: createSearchFeedback({
+      ...sharedSteps,
+      vibration: adapters.vibration,
+    }),
   });
 
   return {
     loadModel: guardedDetector.loadModel,
     runCycle,
     explainFrame,
+    clearResult: () => display.showResult(null),
     clearDisplay: display.clearDisplay,
     clearRepeatSuppression: announcer.clearRepeatSuppression,
     clearRecentQrText: recentQrCode.clearText,

@@ -1,22 +1,23 @@
 import { formatQrPhrase } from '../qr/qrText';
 import { filterDetections, summarizeDetections } from './summary';
 
-/** Turns an observation from `scanFrame` into a ScanResult. */
-export function createScanResult(
-  { qrText, detections },
-  { describeQr = formatQrPhrase, describeObjects = summarizeDetections } = {},
+// Each function returns a ScanResult. Guidance replaces the default `spokenText`.
+
+export function createQrResult(qrText, spokenText = formatQrPhrase(qrText)) {
+  return { kind: 'qr', qrText, detections: [], spokenText, at: Date.now() };
+}
+
+export function createObjectResult(
+  detections,
+  spokenText = summarizeDetections(detections),
 ) {
-  const at = Date.now();
-  if (qrText !== null) {
-    const spokenText = describeQr(qrText);
-    return { kind: 'qr', qrText, detections: [], spokenText, at };
-  }
-  const confidentDetections = filterDetections(detections);
-  return {
-    kind: confidentDetections.length > 0 ? 'objects' : 'none',
-    qrText: null,
-    detections: confidentDetections,
-    spokenText: describeObjects(confidentDetections),
-    at,
-  };
+  const kind = detections.length > 0 ? 'objects' : 'none';
+  return { kind, qrText: null, detections, spokenText, at: Date.now() };
+}
+
+/** The result for an observation from `scanFrame`, with default settings. */
+export function createScanResult({ qrText, detections }) {
+  return qrText === null
+    ? createObjectResult(filterDetections(detections))
+    : createQrResult(qrText);
 }

@@ -29,6 +29,7 @@ export function createScanner(dependencies) {
   });
   let isScreenActive = false;
   let isPaused = false;
+  let isExplanationPending = false;
   let hasAnnouncedCamera = false;
   let previousPhase = cameraSession.getPhase();
   let previousFacing = null;
@@ -80,6 +81,9 @@ export function createScanner(dependencies) {
     }
     applyTransition(getReadyPhrases());
     hasAnnouncedCamera = true;
+    if (isExplanationPending) {
+      explainFrame();
+    }
   }
 
   function handleCameraFailure() {
@@ -102,6 +106,7 @@ export function createScanner(dependencies) {
     } else {
       applyTransition([]);
     }
+    isExplanationPending = false;
   }
 
   function syncCamera() {
@@ -139,7 +144,7 @@ export function createScanner(dependencies) {
   async function runExplanation(signal) {
     await pipeline.explainFrame(signal);
     if (isPaused && !signal.aborted) {
-      pipeline.clearDisplay();
+      pipeline.clearResult();
     }
   }
 
@@ -150,6 +155,7 @@ export function createScanner(dependencies) {
     } else if (phase === 'failed') {
       applyTransition([phrases.cameraError]);
     } else if (phase === 'starting') {
+      isExplanationPending = true;
       applyTransition([phrases.cameraStarting]);
     }
   }
@@ -164,7 +170,10 @@ export function createScanner(dependencies) {
   function stopSearch() {
     store.setState({ targetLabel: null });
     pipeline.clearRepeatSuppression();
-    applyTransition([phrases.searchEnded]);
+    applyTransition([
+      phrases.searchEnded,
+      ...(isPaused ? [phrases.paused] : []),
+    ]);
   }
 
   function dispose() {

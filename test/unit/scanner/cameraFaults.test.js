@@ -2,7 +2,7 @@ import { CHAIR_FRAME } from '../../fakes/detections';
 import { BACK_LENS } from '../../fakes/fakeCamera';
 import { installFakeTimers } from '../../support/installFakeTimers';
 import { silenceConsole } from '../../support/silenceConsole';
-import { advanceTime, launchScanner, leaveAndReturn } from './launchScanner';
+import { advanceTime, launchScanner, reopenScreen } from './launchScanner';
 
 installFakeTimers();
 silenceConsole('warn');
@@ -59,7 +59,7 @@ test('a double-tap during an outage repeats the error', async () => {
 test('a return to the screen during an outage repeats the error', async () => {
   const { scanner, speech } = await launchWithFailingCamera();
 
-  await leaveAndReturn(scanner);
+  await reopenScreen(scanner);
 
   expect(speech.getTexts()).toEqual([CAMERA_ERROR, CAMERA_ERROR]);
 });

@@ -4,7 +4,7 @@ import {
   advanceTime,
   CYCLE_MS,
   launchScanner,
-  leaveAndReturn,
+  reopenScreen,
 } from './launchScanner';
 
 installFakeTimers();
@@ -84,7 +84,7 @@ test('leaving the screen stops speech', async () => {
 test('"Kamera aktif" is not repeated on a return to the screen', async () => {
   const { scanner, speech } = await launchScanner();
 
-  await leaveAndReturn(scanner);
+  await reopenScreen(scanner);
 
   expect(speech.countText('Kamera aktif')).toBe(1);
 });
@@ -92,9 +92,7 @@ test('"Kamera aktif" is not repeated on a return to the screen', async () => {
 test('setting the clock back does not delay the next cycle', async () => {
   const { scanner, detector } = await launchScanner();
 
-  await leaveAndReturn(scanner, () =>
-    jest.setSystemTime(Date.now() - 3_600_000),
-  );
+  await reopenScreen(scanner, () => jest.setSystemTime(Date.now() - 3_600_000));
 
   expect(detector.calls).toHaveLength(2);
 });

@@ -13,10 +13,10 @@ export async function launchScanner(options) {
   return app;
 }
 
-/** Leaves the Camera screen, runs `whileAway`, and returns to the screen. */
-export async function leaveAndReturn(scanner, whileAway = () => {}) {
+/** Leaves the Camera screen, runs `runWhileInactive`, and returns to the screen. */
+export async function reopenScreen(scanner, runWhileInactive = () => {}) {
   scanner.setScreenActive(false);
-  whileAway();
+  runWhileInactive();
   await advanceTime(100);
   scanner.setScreenActive(true);
   await advanceTime(CYCLE_MS);

@@ -8,7 +8,7 @@ import {
   advanceTime,
   CYCLE_MS,
   launchScanner,
-  leaveAndReturn,
+  reopenScreen,
 } from './launchScanner';
 
 installFakeTimers();
@@ -91,7 +91,7 @@ test('a lens change clears repeat suppression', async () => {
     frame: CHAIR_FRAME,
   });
 
-  await leaveAndReturn(scanner, () =>
+  await reopenScreen(scanner, () =>
     settings.updateValues({ cameraFacing: 'front' }),
   );
 

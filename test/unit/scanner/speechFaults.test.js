@@ -6,7 +6,7 @@ import {
   advanceTime,
   CYCLE_MS,
   launchScanner,
-  leaveAndReturn,
+  reopenScreen,
 } from './launchScanner';
 
 installFakeTimers();
@@ -36,7 +36,7 @@ test('a notice that was spoken to the end is not repeated', async () => {
   });
   await advanceTime(6000);
 
-  await leaveAndReturn(scanner, handleForeground);
+  await reopenScreen(scanner, handleForeground);
 
   expect(speech.countText(NOTICE)).toBe(1);
 });
@@ -46,7 +46,7 @@ test('an interrupted notice is spoken again', async () => {
     voices: [ENGLISH_VOICE],
   });
 
-  await leaveAndReturn(scanner);
+  await reopenScreen(scanner);
 
   expect(speech.countText(NOTICE)).toBe(2);
 });
@@ -65,7 +65,7 @@ test('a voice installed while in the background is used on return', async () => 
   });
 
   speech.voices = [ENGLISH_VOICE, INDONESIAN_VOICE];
-  await leaveAndReturn(scanner, handleForeground);
+  await reopenScreen(scanner, handleForeground);
 
   expect(speech.utterances.at(-1)).toMatchObject({
     text: '1 kursi',
