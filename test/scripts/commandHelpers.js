@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
-// The bundled model ends with the shapes of its outputs; see its README.
+// A bundled model ends with the appended shapes of its outputs.
 const SHAPES_BYTE_LENGTH = 48;
 
 export const MODEL_PATH = path.join(

@@ -2,6 +2,13 @@ export function getArea(box) {
   return box.w * box.h;
 }
 
+/** Rejects most pairs of a crowded frame without a call or an allocation. */
+export function hasOverlap(a, b) {
+  return (
+    a.x < b.x + b.w && b.x < a.x + a.w && a.y < b.y + b.h && b.y < a.y + a.h
+  );
+}
+
 /** The shared part of two boxes, with an area of 0 if there is none. */
 export function intersectBoxes(a, b) {
   const x = Math.max(a.x, b.x);

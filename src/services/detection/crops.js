@@ -8,12 +8,13 @@ const MAX_PANORAMA_CROP_COUNT = 16;
 /**
  * A region spans the frame's short side, and `length` pixels of its long side.
  * Its `position` runs from 0 at one end of the long side to 1 at the other.
+ * Partial regions share one length, because the resize plugin on Android
+ * reallocates its crop buffer whenever the size changes.
  */
 function planRegions(longSide, shortSide) {
   'worklet';
   const maxLength = Math.floor(shortSide * MAX_STRETCH);
-  // The resize plugin reallocates on Android whenever a partial crop changes
-  // size, so each plan has only one such size.
+  // The extra pixel admits a 4:3 image whose size was rounded.
   if (longSide <= maxLength + 1) {
     return [
       { length: Math.min(longSide, maxLength), position: 0, isMirrored: false },

@@ -1,4 +1,10 @@
-import { getArea, getContainment, getIou, intersectBoxes } from './boxOverlap';
+import {
+  getArea,
+  getContainment,
+  getIou,
+  hasOverlap,
+  intersectBoxes,
+} from './boxOverlap';
 
 // docs/performance.md says how these values were selected.
 const MIN_CANDIDATE_SCORE = 0.2;
@@ -27,6 +33,7 @@ function collectCandidates(views) {
 function isSameObject(a, b) {
   return (
     a.label === b.label &&
+    hasOverlap(a.box, b.box) &&
     getIou(
       intersectBoxes(a.box, b.view.region),
       intersectBoxes(b.box, a.view.region),
@@ -98,6 +105,9 @@ function applySupport(detection, boxesPerView) {
  * it is another object, like a person on a chair, unless the boxes coincide.
  */
 function isDuplicate(a, b) {
+  if (!hasOverlap(a.box, b.box)) {
+    return false;
+  }
   if (a.label !== b.label) {
     return getIou(a.box, b.box) > DUPLICATE_IOU;
   }
