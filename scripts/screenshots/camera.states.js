@@ -116,6 +116,6 @@ captureState('camera-target-missing', async preview => {
   await preview.openCamera();
   await preview.startSearch('ponsel');
   await expect(preview.app).toContainText(
-    cameraStrings.formatTargetNotFound('ponsel'),
+    phrases.formatTargetNotFound('ponsel'),
   );
 });
