@@ -40,6 +40,12 @@ test('is locked to portrait', () => {
   expect(application.activity['android:screenOrientation']).toBe('portrait');
 });
 
+test('requires Android 8, the first version that can load LiteRT', () => {
+  expect(readText('android/gradle.properties')).toMatch(
+    /^android\.minSdkVersion=26$/m,
+  );
+});
+
 test('bundles the QR model', () => {
   expect(readText('android/gradle.properties')).toMatch(
     /^VisionCamera_enableCodeScanner=true$/m,
