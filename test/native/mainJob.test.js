@@ -79,6 +79,16 @@ describe.each([
   });
 });
 
+// The patched Android view stops with the Activity, and never restarts.
+test('an immediate return from the background mounts a new camera', async () => {
+  await launchPhoneApp();
+
+  await setAppState('background');
+  await setAppState('active');
+
+  expect(phone.cameraViews.map(view => view.isMounted)).toEqual([false, true]);
+});
+
 describe('on a fresh install', () => {
   async function answerPermissionDialog(answer) {
     Object.assign(phone, {
