@@ -82,6 +82,15 @@ describe('detectObjects', () => {
     expect(detections).toEqual([]);
   });
 
+  test('a newer call rejects the pending one', async () => {
+    const { detector } = await startCamera();
+    const pendingCall = detector.detectObjects();
+
+    detector.detectObjects();
+
+    await expect(runUntilSettled(pendingCall)).rejects.toThrow('a newer call');
+  });
+
   test('rejects with the error of a failed inference', async () => {
     failEachInference();
     const { detector } = await startCamera();
