@@ -5,6 +5,7 @@ import { createScanner } from './scanner/scanner';
 import { GUIDANCE_RECORD, SETTINGS_RECORD } from './settings/records';
 import { createRecordStore } from './settings/recordStore';
 import { createNotices } from './speech/notices';
+import { createSettingsFeedback } from './speech/settingsFeedback';
 import { createSpeaker } from './speech/speaker';
 import { createVoiceList } from './speech/voiceList';
 
@@ -30,6 +31,10 @@ export function startServices(adapters) {
     cameraSession,
     speaker,
     notices,
+    settingsFeedback: createSettingsFeedback({
+      accessibility: adapters.accessibility,
+      speaker,
+    }),
   };
   const scanner = createScanner({ ...services, adapters });
 
@@ -37,7 +42,7 @@ export function startServices(adapters) {
     if (voiceList.isIndonesianMissing()) {
       notices.addNotice(phrases.voiceUnavailable);
     } else {
-      notices.removeNotice(phrases.voiceUnavailable);
+      notices.cancelNotice(phrases.voiceUnavailable);
     }
   });
 

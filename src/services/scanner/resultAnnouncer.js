@@ -15,18 +15,17 @@ function isSameResult(a, b) {
 /** Speaks a ScanResult unless it is empty or a repeat. */
 export function createResultAnnouncer({ store, speaker }) {
   let lastResult = null;
-  let lastEndedResult = null;
+  let resultInProgress = null;
 
   function isRepeat(result) {
-    if (!lastResult || !isSameResult(result, lastResult)) {
-      return false;
-    }
-    const isStillSpeaking = lastEndedResult !== lastResult;
     const elapsedMs = Math.abs(result.at - store.getState().lastSpokenAt);
-    return isStillSpeaking || elapsedMs < REPEAT_WINDOW_MS;
+    const recentResult = elapsedMs < REPEAT_WINDOW_MS ? lastResult : null;
+    const previousResult = resultInProgress ?? recentResult;
+    return previousResult !== null && isSameResult(result, previousResult);
   }
 
-  function recordResult(result) {
+  /** Starts the repeat window for `result`. */
+  function suppressRepeats(result) {
     lastResult = result;
     store.setState({
       lastSpokenText: result.spokenText,
@@ -34,24 +33,26 @@ export function createResultAnnouncer({ store, speaker }) {
     });
   }
 
+  function clearRepeatSuppression() {
+    lastResult = null;
+  }
+
   /** Resolves when the phrase has ended, or at once if it is not spoken. */
   async function announceResult(result) {
     if (result.kind === 'none' || isRepeat(result)) {
       return;
     }
-    recordResult(result);
-    await speaker.speakPhrase(result.spokenText);
-    lastEndedResult = result;
-  }
-
-  /** Starts the repeat window for a result that the caller has just spoken. */
-  function suppressRepeats(result) {
-    recordResult(result);
-    lastEndedResult = result;
-  }
-
-  function clearRepeatSuppression() {
-    store.setState({ lastSpokenText: '', lastSpokenAt: 0 });
+    suppressRepeats(result);
+    resultInProgress = result;
+    const isFinished = await speaker.speakPhrase(result.spokenText);
+    if (resultInProgress !== result) {
+      return;
+    }
+    resultInProgress = null;
+    // The user has not heard an interrupted result, so it is not yet a repeat.
+    if (!isFinished) {
+      clearRepeatSuppression();
+    }
   }
 
   return { announceResult, suppressRepeats, clearRepeatSuppression };

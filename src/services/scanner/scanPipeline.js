@@ -22,7 +22,7 @@ export function createScanPipeline({
   function handleDetectorAvailability(isDetectorAvailable) {
     store.setState({ isDetectorAvailable });
     if (isDetectorAvailable) {
-      notices.removeNotice(phrases.detectorUnavailable);
+      notices.resetNotice(phrases.detectorUnavailable);
     } else {
       notices.addNotice(phrases.detectorUnavailable);
     }

@@ -19,9 +19,13 @@ export function createNotices(speaker) {
     }
   }
 
-  /** Call when the fault has ended, so that a new fault is reported again. */
-  function removeNotice(text) {
+  function cancelNotice(text) {
     pendingTexts.delete(text);
+  }
+
+  /** Call when the fault has ended, so that a new fault is reported again. */
+  function resetNotice(text) {
+    cancelNotice(text);
     spokenTexts.delete(text);
   }
 
@@ -52,7 +56,8 @@ export function createNotices(speaker) {
     getState: store.getState,
     subscribe: store.subscribe,
     addNotice,
-    removeNotice,
+    cancelNotice,
+    resetNotice,
     speakPendingNotices,
     dispose: displayTimer.cancel,
   };

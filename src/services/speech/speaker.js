@@ -1,53 +1,35 @@
-import { speakUtterance } from './utterance';
+import { createVoiceFallback } from './voiceFallback';
 
 // Android rejects an utterance of 4,000 UTF-16 code units, and a code point
 // takes up to two. The first alternative ends a chunk at a word boundary.
 const CHUNK_PATTERN = /.{1,1900}(?=\s|$)|.{1,1900}/gsu;
+// TalkBack flushes the shared engine whenever focus moves. A restarted phrase
+// queues behind it. Long text is not restarted, so the user can silence it.
+const MAX_RESTART_COUNT = 2;
+const MAX_RESTARTED_LENGTH = 150;
 
 /** The app's one voice. A new phrase always stops the current one. */
-export function createSpeaker({ speech, accessibility, voiceList, getRate }) {
+export function createSpeaker(dependencies) {
+  const voiceFallback = createVoiceFallback(dependencies);
   let controller = new AbortController();
   let currentPhrase = Promise.resolve();
-  let isEngineFailing = false;
 
-  async function tryVoices(text, signal) {
-    for (const voice of voiceList.getVoices()) {
-      const options = { voice, rate: getRate(), signal };
-      const outcome = await speakUtterance(speech, text, options);
-      if (signal.aborted) {
-        return 'interrupted';
-      }
-      if (outcome === 'finished') {
-        voiceList.preferVoice(voice);
-      }
-      if (outcome !== 'failed') {
-        return outcome;
-      }
-    }
-    return 'failed';
-  }
-
-  async function speakChunk(text, signal) {
-    // A silent engine takes longer than an interval to time out, so the next
-    // result would interrupt this one before the screen reader received it.
-    const isAnnouncedFirst = isEngineFailing;
-    if (isAnnouncedFirst) {
-      accessibility.announceText(text);
-    }
-    const outcome = await tryVoices(text, signal);
-    if (outcome === 'interrupted') {
+  async function speakChunk(text, signal, restartCount = 0) {
+    if (signal.aborted) {
       return false;
     }
-    isEngineFailing = outcome === 'failed';
-    if (isEngineFailing && !isAnnouncedFirst) {
-      accessibility.announceText(text);
+    const outcome = await voiceFallback.speakText(text, signal);
+    const canRestart =
+      text.length <= MAX_RESTARTED_LENGTH && restartCount < MAX_RESTART_COUNT;
+    if (outcome === 'stopped' && canRestart) {
+      return speakChunk(text, signal, restartCount + 1);
     }
-    return true;
+    return outcome === 'finished';
   }
 
   async function speakChunks(text, signal) {
     for (const chunk of text.match(CHUNK_PATTERN)) {
-      if (signal.aborted || !(await speakChunk(chunk, signal))) {
+      if (!(await speakChunk(chunk, signal))) {
         return false;
       }
     }
@@ -73,7 +55,7 @@ export function createSpeaker({ speech, accessibility, voiceList, getRate }) {
 
   function stopSpeaking() {
     controller.abort();
-    speech
+    dependencies.speech
       .stopSpeech()
       .catch(error => console.warn('stopSpeech failed', error));
   }

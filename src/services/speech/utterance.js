@@ -7,9 +7,10 @@ const DURATION_PER_CHARACTER_MS = 300;
 
 /**
  * Stops the engine, then speaks `text` with `voice`. Always resolves, even if
- * the engine never calls back: 'finished', 'interrupted' or 'failed'.
+ * the engine never calls back: 'finished', 'failed', 'aborted' (by `signal`) or
+ * 'stopped' (by another app).
  */
-export function speakUtterance(speech, text, { voice, rate, signal }) {
+export function speakUtterance(speech, text, { voice, rate, signal, onStart }) {
   return new Promise(resolve => {
     const timer = createTimer();
     let isSettled = false;
@@ -21,6 +22,7 @@ export function speakUtterance(speech, text, { voice, rate, signal }) {
     }
 
     function handleStart() {
+      onStart();
       if (!isSettled) {
         const durationMs = (text.length * DURATION_PER_CHARACTER_MS) / rate;
         timer.start(BASE_DURATION_MS + durationMs, () =>
@@ -42,13 +44,17 @@ export function speakUtterance(speech, text, { voice, rate, signal }) {
           rate,
           onStart: handleStart,
           onDone: () => settleOutcome('finished'),
-          onStopped: () => settleOutcome('interrupted'),
+          onStopped: () => settleOutcome('stopped'),
           onError: handleError,
         });
       }
     }
 
-    signal.addEventListener('abort', () => settleOutcome('interrupted'));
+    if (signal.aborted) {
+      settleOutcome('aborted');
+      return;
+    }
+    signal.addEventListener('abort', () => settleOutcome('aborted'));
     timer.start(START_TIMEOUT_MS, () =>
       handleError(new Error(`No onStart within ${START_TIMEOUT_MS} ms`)),
     );

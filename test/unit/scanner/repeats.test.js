@@ -76,6 +76,14 @@ test('a different result interrupts a phrase in progress', async () => {
   ]);
 });
 
+test('an interrupted result is spoken again in the next cycle', async () => {
+  const { scanner, speech } = await launchScanner({ frame: LONG_QR_FRAME });
+
+  await reopenScreen(scanner);
+
+  expect(speech.utterances).toHaveLength(3);
+});
+
 test('resuming clears repeat suppression', async () => {
   const { scanner, speech } = await launchScanner({ frame: CHAIR_FRAME });
 

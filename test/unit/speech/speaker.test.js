@@ -18,7 +18,7 @@ function setUpSpeaker() {
     voiceList,
     getRate: () => 1,
   });
-  return { speech, accessibility, speaker };
+  return { speech, accessibility, speaker, voiceList };
 }
 
 async function speakToEnd(speaker, text) {
@@ -63,6 +63,26 @@ test('a phrase that starts but never reports its end times out', async () => {
   speech.speakText = (text, { onStart }) => onStart();
 
   expect(await speakToEnd(speaker, '1 kursi')).toBe(true);
+});
+
+test('one failed utterance does not demote the Indonesian voice', async () => {
+  const { speech, speaker, voiceList } = setUpSpeaker();
+  await voiceList.loadVoices();
+  jest.spyOn(speech, 'speakText').mockImplementationOnce(() => {});
+
+  await speakToEnd(speaker, '1 kursi');
+
+  expect(voiceList.isIndonesianMissing()).toBe(false);
+});
+
+test.each([
+  ['restarts a short phrase', 'Kamera aktif', true],
+  ['does not restart a long text', 'a'.repeat(300), false],
+])('after TalkBack flushes the engine, %s', async (_, text, isFinished) => {
+  const { speech, speaker } = setUpSpeaker();
+  setTimeout(speech.stopSpeech, 200);
+
+  expect(await speakToEnd(speaker, text)).toBe(isFinished);
 });
 
 test('a speech error is logged without the text', async () => {
