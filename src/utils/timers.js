@@ -1,3 +1,10 @@
+import { clamp } from './clamp';
+
+export function getRemainingMs(startedAt, durationMs) {
+  // The upper bound applies when the system clock has been set back.
+  return clamp(startedAt + durationMs - Date.now(), 0, durationMs);
+}
+
 /** A single timeout: starting it again cancels the pending callback. */
 export function createTimer() {
   let timeoutId;

@@ -3,8 +3,6 @@ import { useEffect } from 'react';
 export const BACK_LENS = { facing: 'back', hasTorch: true };
 const FRONT_LENS = { facing: 'front', hasTorch: false };
 
-const CAMERA_START_MS = 100;
-
 const EMPTY_FRAME = {
   qrTexts: [],
   detections: [],
@@ -19,6 +17,7 @@ export function createFakeCamera() {
   const camera = {
     lenses: [BACK_LENS, FRONT_LENS],
     frame: EMPTY_FRAME,
+    startDurationMs: 100,
     isFailing: false,
     stalledAt: null,
     /** The props of the running preview, or null while it is released. */
@@ -53,7 +52,7 @@ export function createFakeCamera() {
       } else if (camera.stalledAt === null) {
         onReady({ frameAspectRatio: 3 / 4 });
       }
-    }, CAMERA_START_MS);
+    }, camera.startDurationMs);
     return () => clearTimeout(timeoutId);
   }
 

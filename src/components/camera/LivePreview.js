@@ -7,7 +7,7 @@ import { useStore } from '../../hooks/useStore';
 function SessionPreview() {
   const { CameraPreview } = useAdapters().camera;
   const { cameraSession } = useServices();
-  const { lens, previewKey, isOpen, isTorchOn } = useStore(cameraSession);
+  const { lens, previewKey, phase, isTorchOn } = useStore(cameraSession);
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -15,7 +15,7 @@ function SessionPreview() {
         <CameraPreview
           key={previewKey}
           facing={lens.facing}
-          isActive={isOpen}
+          isActive={phase !== 'closed'}
           isTorchOn={isTorchOn}
           onReady={cameraSession.handleReady}
           onError={cameraSession.handleError}

@@ -1,40 +1,46 @@
 import { createStore } from '../../utils/createStore';
-import { createTimer } from '../../utils/timers';
+import { createTimer, getRemainingMs } from '../../utils/timers';
 import { selectLens } from './lenses';
 
 export const RETRY_INTERVAL_MS = 5000;
 const START_TIMEOUT_MS = 8000;
 const FRAME_TIMEOUT_MS = 5000;
 const FRAME_CHECK_INTERVAL_MS = 1000;
+// A retry that fails right after its first frame does not end the outage.
+const RECOVERY_DELAY_MS = 500;
 
 /**
- * Keeps the camera running while it is open. Each attempt has a new
- * `previewKey`, because only a remount restarts a failed camera. `hasFailed`
- * lasts for the whole outage, through retries and while the camera is closed.
+ * Keeps the camera running while it is open. `phase` is 'closed', 'starting',
+ * 'ready' or 'failed', and stays 'failed' through the retries. Each attempt has
+ * a new `previewKey`, because only a remount restarts a failed camera.
  */
 export function createCameraSession(camera) {
   const store = createStore({
-    isOpen: false,
-    isReady: false,
-    hasFailed: false,
+    phase: 'closed',
     isTorchOn: false,
     lens: null,
     previewKey: 0,
     frameAspectRatio: null,
     readyAt: 0,
   });
-  // The start timeout, the frame check and the retry never run together.
+  // The session waits for one thing at a time, so one timer serves every wait.
   const timer = createTimer();
+  let retryIntervalStartedAt;
   let preferredFacing;
   let unsubscribeFromLenses;
+
+  function getPhase() {
+    return store.getState().phase;
+  }
 
   function findLens() {
     return selectLens(camera.getLenses(), preferredFacing);
   }
 
   function startAttempt() {
-    const { hasFailed, previewKey } = store.getState();
-    if (hasFailed) {
+    retryIntervalStartedAt = Date.now();
+    const isRetry = getPhase() === 'failed';
+    if (isRetry) {
       timer.start(RETRY_INTERVAL_MS, startAttempt);
     } else {
       timer.start(START_TIMEOUT_MS, () =>
@@ -42,11 +48,10 @@ export function createCameraSession(camera) {
       );
     }
     store.setState({
-      isOpen: true,
-      isReady: false,
+      phase: isRetry ? 'failed' : 'starting',
       isTorchOn: false,
       lens: findLens(),
-      previewKey: previewKey + 1,
+      previewKey: store.getState().previewKey + 1,
     });
   }
 
@@ -59,58 +64,53 @@ export function createCameraSession(camera) {
     }
   }
 
+  function markReady(frameAspectRatio) {
+    timer.start(FRAME_CHECK_INTERVAL_MS, checkFrames);
+    store.setState({ phase: 'ready', frameAspectRatio, readyAt: Date.now() });
+  }
+
+  function handleReady({ frameAspectRatio }) {
+    if (getPhase() === 'starting') {
+      markReady(frameAspectRatio);
+    } else if (getPhase() === 'failed') {
+      timer.start(RECOVERY_DELAY_MS, () => markReady(frameAspectRatio));
+    }
+  }
+
+  function handleError(error) {
+    if (getPhase() === 'failed') {
+      timer.start(
+        getRemainingMs(retryIntervalStartedAt, RETRY_INTERVAL_MS),
+        startAttempt,
+      );
+    } else if (getPhase() !== 'closed') {
+      console.warn('The camera failed', error);
+      retryIntervalStartedAt = Date.now();
+      timer.start(RETRY_INTERVAL_MS, startAttempt);
+      store.setState({ phase: 'failed', isTorchOn: false });
+    }
+  }
+
   function handleLensesChange() {
     if (findLens()?.facing !== store.getState().lens?.facing) {
       startAttempt();
     }
   }
 
-  function handleReady({ frameAspectRatio }) {
-    if (store.getState().isOpen) {
-      timer.start(FRAME_CHECK_INTERVAL_MS, checkFrames);
-      store.setState({
-        isReady: true,
-        hasFailed: false,
-        frameAspectRatio,
-        readyAt: Date.now(),
-      });
-    }
-  }
-
-  function handleError(error) {
-    const { isOpen, hasFailed } = store.getState();
-    if (isOpen && !hasFailed) {
-      console.warn('The camera failed', error);
-      timer.start(RETRY_INTERVAL_MS, startAttempt);
-      store.setState({ isReady: false, hasFailed: true, isTorchOn: false });
-    }
-  }
-
   function openCamera(facing) {
-    if (store.getState().isOpen && facing === preferredFacing) {
-      return;
+    if (getPhase() === 'closed') {
+      preferredFacing = facing;
+      unsubscribeFromLenses = camera.subscribeToLenses(handleLensesChange);
+      startAttempt();
     }
-    preferredFacing = facing;
-    unsubscribeFromLenses ??= camera.subscribeToLenses(handleLensesChange);
-    startAttempt();
   }
 
   function closeCamera() {
-    timer.cancel();
-    unsubscribeFromLenses?.();
-    unsubscribeFromLenses = undefined;
-    store.setState({ isOpen: false, isReady: false, isTorchOn: false });
-  }
-
-  function getPhase() {
-    const { isOpen, hasFailed, isReady } = store.getState();
-    if (!isOpen) {
-      return 'closed';
+    if (getPhase() !== 'closed') {
+      timer.cancel();
+      unsubscribeFromLenses();
+      store.setState({ phase: 'closed', isTorchOn: false });
     }
-    if (hasFailed) {
-      return 'failed';
-    }
-    return isReady ? 'ready' : 'starting';
   }
 
   return {

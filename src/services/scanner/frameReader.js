@@ -1,15 +1,10 @@
-import { waitForDelay } from '../../utils/timers';
+import { getRemainingMs, waitForDelay } from '../../utils/timers';
 import { scanFrame } from './scanFrame';
 
 // A camera's first frames are dark and blurred, until exposure and focus settle.
 const CAMERA_WARM_UP_MS = 500;
 const NO_QR_SCANNER = { readQrTexts: async () => [] };
 const NO_DETECTIONS = { detections: [] };
-
-function getRemainingMs(startedAt, durationMs) {
-  // The upper bound applies when the system clock has been set back.
-  return Math.min(startedAt + durationMs - Date.now(), durationMs);
-}
 
 /** Reads frames one at a time, each a given interval after the last one ended. */
 export function createFrameReader({

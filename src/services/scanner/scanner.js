@@ -39,14 +39,14 @@ export function createScanner(dependencies) {
   }
 
   function getStatus() {
-    const { hasFailed, isReady } = cameraSession.getState();
+    const phase = cameraSession.getPhase();
     if (!hasPermission()) {
       return 'needsPermission';
     }
-    if (hasFailed) {
+    if (phase === 'failed') {
       return 'error';
     }
-    if (!isReady) {
+    if (phase !== 'ready') {
       return 'starting';
     }
     return isPaused ? 'paused' : 'scanning';

@@ -87,6 +87,26 @@ test('a paused scanner says "Dijeda" again after a recovery', async () => {
   ]);
 });
 
+test('a retry that fails right after its first frame is the same outage', async () => {
+  const { cameraSession, speech } = await launchWithFailingCamera();
+
+  cameraSession.handleReady({ frameAspectRatio: 3 / 4 });
+  await advanceTime(100);
+  cameraSession.handleError(new Error('The code scanner failed'));
+  await advanceTime(2000);
+
+  expect(speech.getTexts()).toEqual([CAMERA_ERROR]);
+});
+
+test('an outage that ended in the background is not announced on return', async () => {
+  const { camera, scanner, speech } = await launchWithFailingCamera();
+
+  camera.isFailing = false;
+  await reopenScreen(scanner);
+
+  expect(speech.getTexts()).toEqual([CAMERA_ERROR, 'Kamera aktif']);
+});
+
 test('frames that stop without an error are a failure', async () => {
   const { camera, speech } = await launchScanner();
 

@@ -36,8 +36,8 @@ const EVENTS = {
   ],
   failCamera: [
     fc.boolean(),
-    (app, isLasting) => {
-      app.camera.isFailing = isLasting;
+    (app, isPersistent) => {
+      app.camera.isFailing = isPersistent;
       app.cameraSession.handleError(new Error('The camera was disconnected'));
     },
   ],
@@ -98,7 +98,7 @@ function observeScanner(app) {
     });
   };
   app.speech.speakText = (text, options) => {
-    const { isOpen } = app.cameraSession.getState();
+    const isOpen = app.cameraSession.getPhase() !== 'closed';
     utteranceStarts.push({ text, isOpen, ...app.scanner.getState() });
     speakText(text, options);
   };
