@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { phrases } from '../constants/strings';
 import { useServices } from '../context/ServicesContext';
 
-/** Speaks the prompt on open, on each return, and when access becomes blocked. */
-export function usePermissionPrompt({ isScreenActive, isBlocked }) {
+/** Speaks the prompt each time that `isEnabled` turns true. */
+export function usePermissionPrompt({ isEnabled, isBlocked }) {
   const { speaker, notices } = useServices();
 
   useEffect(() => {
-    if (!isScreenActive) {
+    if (!isEnabled) {
       return undefined;
     }
     const controller = new AbortController();
@@ -21,5 +21,5 @@ export function usePermissionPrompt({ isScreenActive, isBlocked }) {
       controller.abort();
       speaker.stopSpeaking();
     };
-  }, [speaker, notices, isScreenActive, isBlocked]);
+  }, [speaker, notices, isEnabled, isBlocked]);
 }

@@ -5,7 +5,7 @@ import { advanceTime, pressButton, setAppState } from '../support/userActions';
 
 silenceConsole('warn');
 
-async function denyPermanently() {
+async function denyPermissionPermanently() {
   const adapters = await launchApp({ permissionStatus: 'requestable' });
   adapters.cameraPermission.answer = 'blocked';
   await pressButton('Izinkan kamera');
@@ -22,19 +22,19 @@ async function changeInSystemSettings(cameraPermission, status) {
 
 describe('Acceptance check 9: permission denied', () => {
   test('the denial itself does not open the system settings', async () => {
-    const { cameraPermission } = await denyPermanently();
+    const { cameraPermission } = await denyPermissionPermanently();
 
     expect(cameraPermission.systemSettingsCount).toBe(0);
   });
 
   test('after reopening, the button reads "Buka pengaturan"', async () => {
-    await relaunchApp(await denyPermanently());
+    await relaunchApp(await denyPermissionPermanently());
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Buka pengaturan');
   });
 
   test('the prompt is followed by what to do in the system settings', async () => {
-    const { speech } = await relaunchApp(await denyPermanently());
+    const { speech } = await relaunchApp(await denyPermissionPermanently());
 
     await advanceTime(4000);
 
@@ -42,7 +42,9 @@ describe('Acceptance check 9: permission denied', () => {
   });
 
   test('the button opens the system settings', async () => {
-    const { cameraPermission } = await relaunchApp(await denyPermanently());
+    const { cameraPermission } = await relaunchApp(
+      await denyPermissionPermanently(),
+    );
 
     await pressButton('Buka pengaturan');
 
@@ -51,7 +53,7 @@ describe('Acceptance check 9: permission denied', () => {
 
   test('the camera starts after access is allowed there', async () => {
     const { cameraPermission, speech } = await relaunchApp(
-      await denyPermanently(),
+      await denyPermissionPermanently(),
     );
 
     await changeInSystemSettings(cameraPermission, 'granted');

@@ -9,7 +9,7 @@ import {
   pressButton,
 } from '../support/userActions';
 
-async function launchPaused() {
+async function launchPausedApp() {
   const adapters = await launchApp({ frame: CHAIR_FRAME });
   await doubleTapPreview();
   return adapters;
@@ -17,13 +17,13 @@ async function launchPaused() {
 
 describe('Acceptance check 11: pause', () => {
   test('a double-tap speaks "Dijeda"', async () => {
-    const { speech } = await launchPaused();
+    const { speech } = await launchPausedApp();
 
     expect(speech.getLastText()).toBe('Dijeda');
   });
 
   test('no result is spoken while paused', async () => {
-    const { camera, speech } = await launchPaused();
+    const { camera, speech } = await launchPausedApp();
 
     camera.showFrame(PERSON_FRAME);
     await advanceTime(15_000);
@@ -32,19 +32,19 @@ describe('Acceptance check 11: pause', () => {
   });
 
   test('shows the paused badge', async () => {
-    await launchPaused();
+    await launchPausedApp();
 
     expect(screen.getByText('Dijeda')).toBeOnTheScreen();
   });
 
   test('clears the boxes', async () => {
-    await launchPaused();
+    await launchPausedApp();
 
     expect(getDrawnBoxes()).toEqual([]);
   });
 
   test('the next double-tap resumes', async () => {
-    const { speech } = await launchPaused();
+    const { speech } = await launchPausedApp();
 
     await doubleTapPreview();
     await advanceTime(3000);
@@ -53,7 +53,7 @@ describe('Acceptance check 11: pause', () => {
   });
 
   test('a return from Settings says "Dijeda" again', async () => {
-    const { speech } = await launchPaused();
+    const { speech } = await launchPausedApp();
 
     await pressButton('Pengaturan');
     await pressButton('Kembali');

@@ -118,6 +118,18 @@ describe('a change that cannot be saved', () => {
     expect(screen.getByText(/gagal disimpan/)).toBeOnTheScreen();
   });
 
+  test('is not talked over by the speed sample', async () => {
+    const { speech, storage } = await launchSettings({
+      overrides: { accessibility: { isScreenReaderOn: true } },
+    });
+    storage.failingWriteCount = 2;
+
+    await tapStepButton('speech-rate-increment');
+    await advanceTime(3000);
+
+    expect(speech.getLastText()).toMatch(/gagal disimpan/);
+  });
+
   test('is reported aloud', async () => {
     const { speech } = await changeWithFailingStorage();
 

@@ -46,7 +46,11 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Like TalkBack, performs only an action that the element declares. */
 export async function performScreenReaderAction(element, actionName) {
+  expect(element.props.accessibilityActions).toContainEqual(
+    expect.objectContaining({ name: actionName }),
+  );
   await act(async () =>
     fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
   );

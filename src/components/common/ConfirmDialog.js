@@ -32,7 +32,11 @@ export function ConfirmDialog({
       onRequestClose={onCancel}
     >
       <View style={[styles.scrim, insetStyle]}>
-        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
+        <View
+          collapsable={false}
+          onAccessibilityEscape={onCancel}
+          style={styles.dialog}
+        >
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.message}

@@ -27,6 +27,7 @@ export function StackScreenLayout({ title, headerAccessory, children }) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      collapsable={false}
       onAccessibilityEscape={() => goBack()}
       style={styles.screen}
     >

@@ -4,13 +4,11 @@ import { View } from 'react-native';
 import { phrases, settingsStrings } from '../../constants/strings';
 import { useServices } from '../../context/ServicesContext';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
-import { useSpokenFeedback } from '../../hooks/useSpokenFeedback';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
 export function ResetSetting() {
-  const { settings, guidance } = useServices();
-  const speakFeedback = useSpokenFeedback();
+  const { settings, guidance, settingsFeedback } = useServices();
   const [dialogState, setDialogState] = useState('unopened');
   const buttonRef = useScreenReaderFocus(dialogState === 'closed');
 
@@ -18,7 +16,7 @@ export function ResetSetting() {
     settings.resetValues();
     guidance.resetValues();
     setDialogState('closed');
-    speakFeedback(phrases.settingsReset);
+    settingsFeedback.speakFeedback(phrases.settingsReset);
   }
 
   return (

@@ -5,17 +5,15 @@ import { useStore } from '../../hooks/useStore';
 import { NoticeBanner } from '../common/NoticeBanner';
 
 export function SaveFailureNotice() {
-  const { settings, guidance, speaker } = useServices();
-  const settingsState = useStore(settings);
-  const guidanceState = useStore(guidance);
-  const hasSaveFailed =
-    settingsState.hasSaveFailed || guidanceState.hasSaveFailed;
+  const { settings, guidance, settingsFeedback } = useServices();
+  const failureCount =
+    useStore(settings).failedSaveCount + useStore(guidance).failedSaveCount;
 
   useEffect(() => {
-    if (hasSaveFailed) {
-      speaker.speakPhrase(settingsStrings.saveFailed);
+    if (failureCount > 0) {
+      settingsFeedback.speakFeedback(settingsStrings.saveFailed);
     }
-  }, [speaker, hasSaveFailed]);
+  }, [settingsFeedback, failureCount]);
 
-  return hasSaveFailed && <NoticeBanner text={settingsStrings.saveFailed} />;
+  return failureCount > 0 && <NoticeBanner text={settingsStrings.saveFailed} />;
 }

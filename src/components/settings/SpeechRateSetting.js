@@ -1,12 +1,12 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import { phrases, settingsStrings } from '../../constants/strings';
-import { useSpokenFeedback } from '../../hooks/useSpokenFeedback';
+import { useServices } from '../../context/ServicesContext';
 import { SPEECH_RATE_OPTIONS } from '../../services/settings/records';
 import { formatDecimal } from '../../utils/formatDecimal';
 import { Stepper } from './Stepper';
 
 export function SpeechRateSetting({ value, onChange }) {
-  const speakFeedback = useSpokenFeedback();
+  const { speakFeedback } = useServices().settingsFeedback;
 
   function handleChange(speechRate) {
     onChange(speechRate);

@@ -22,13 +22,12 @@ export function CameraScreen({ navigation }) {
 
   // An explanation during a pause needs the center of the screen for its boxes.
   const isExplainingWhilePaused = status === 'paused' && result !== null;
-  const centerStatus = isExplainingWhilePaused ? 'scanning' : status;
 
   return (
     <View style={styles.screen}>
       {isScreenActive && <StatusBar hidden />}
       <LivePreview />
-      <PreviewCover status={centerStatus} />
+      {!isExplainingWhilePaused && <PreviewCover status={status} />}
       <DetectionOverlay
         detections={result?.detections}
         labelArea={centerArea}
@@ -45,7 +44,9 @@ export function CameraScreen({ navigation }) {
         button={<GearButton onPress={() => navigation.navigate('Settings')} />}
         onCenterLayout={handleCenterLayout}
       >
-        <StatusMessage status={centerStatus} errorMessage={errorMessage} />
+        {!isExplainingWhilePaused && (
+          <StatusMessage status={status} errorMessage={errorMessage} />
+        )}
       </CameraLayout>
     </View>
   );

@@ -20,14 +20,18 @@ const FULL_HEADER_MIN_HEIGHT = 760;
 
 export function PermissionScreen() {
   const { permission, notices } = useServices();
-  const isBlocked = useStore(permission).status === 'blocked';
+  const { status, isRequestPending } = useStore(permission);
+  const isBlocked = status === 'blocked';
   const noticeText = useStore(notices).visibleText;
   const isScreenActive = useIsScreenActive();
   const buttonRef = useScreenReaderFocus(isScreenActive);
   const hasLargeText = useHasLargeText();
   const isCompact =
     useWindowDimensions().height / useFontScale() < FULL_HEADER_MIN_HEIGHT;
-  usePermissionPrompt({ isScreenActive, isBlocked });
+  usePermissionPrompt({
+    isEnabled: isScreenActive && !isRequestPending,
+    isBlocked,
+  });
 
   return (
     <CenteredActionLayout

@@ -10,10 +10,12 @@ import { SpeechRateSetting } from '../../components/settings/SpeechRateSetting';
 import { ToolLinks } from '../../components/settings/ToolLinks';
 import { settingsStrings } from '../../constants/strings';
 import { useServices } from '../../context/ServicesContext';
+import { useFeedbackCleanup } from '../../hooks/useFeedbackCleanup';
 import { useRecordFields } from '../../hooks/useRecordFields';
 
 export function SettingsScreen() {
   const fields = useRecordFields(useServices().settings);
+  useFeedbackCleanup();
 
   return (
     <StackScreenLayout title={settingsStrings.title}>

@@ -26,16 +26,16 @@ function measureLabel(text, maxFontSize, maxWidth) {
 
 /** The free `y` nearest to `label.y`, or undefined if its column is full. */
 function findFreeY(label, placedLabels, bounds) {
-  const obstacles = placedLabels.filter(
+  const labelsInColumn = placedLabels.filter(
     other => other.x < label.x + label.width && label.x < other.x + other.width,
   );
   const isFree = y =>
     y >= bounds.top &&
     y <= bounds.bottom - label.height &&
-    obstacles.every(
+    labelsInColumn.every(
       other => y + label.height <= other.y || y >= other.y + other.height,
     );
-  const adjacentYs = obstacles.flatMap(other => [
+  const adjacentYs = labelsInColumn.flatMap(other => [
     other.y - label.height - GAP,
     other.y + other.height + GAP,
   ]);

@@ -2,13 +2,12 @@ import { createStore } from '../../utils/createStore';
 
 /** `status` is null until the first check has answered. */
 export function createPermissionStore(cameraPermission) {
-  const store = createStore({ status: null });
-  let isRequestPending = false;
+  const store = createStore({ status: null, isRequestPending: false });
 
   async function refreshStatus() {
     // The system dialog sends the app to the background and back. A check made
     // then could overwrite the request's answer with an older status.
-    if (isRequestPending) {
+    if (store.getState().isRequestPending) {
       return;
     }
     try {
@@ -21,10 +20,10 @@ export function createPermissionStore(cameraPermission) {
 
   async function requestAccess() {
     // The spoken prompt asks for a double-tap, which presses the button twice.
-    if (isRequestPending) {
+    if (store.getState().isRequestPending) {
       return;
     }
-    isRequestPending = true;
+    store.setState({ isRequestPending: true });
     const wasBlocked = store.getState().status === 'blocked';
     try {
       // On Android a dismissed dialog also looks blocked, so always ask first.
@@ -36,7 +35,7 @@ export function createPermissionStore(cameraPermission) {
     } catch (error) {
       console.warn('requestCameraPermission failed', error);
     }
-    isRequestPending = false;
+    store.setState({ isRequestPending: false });
   }
 
   return {

@@ -13,7 +13,7 @@ export function createRecordStore(storage, definition) {
   const store = createStore({
     values: defaults,
     isLoaded: false,
-    hasSaveFailed: false,
+    failedSaveCount: 0,
   });
   const storedTextSchema = v.pipe(
     v.string(),
@@ -24,25 +24,48 @@ export function createRecordStore(storage, definition) {
     }),
     v.object(fields),
   );
+  let changesSinceLaunch = {};
+  let hasReadRecord = false;
   let writeQueue = Promise.resolve();
 
-  async function writeText(text) {
+  /** Resolves whether the stored record is valid. */
+  async function readRecord() {
+    const { success, output } = v.safeParse(
+      storedTextSchema,
+      await storage.getItem(key),
+    );
+    hasReadRecord = true;
+    if (success) {
+      store.setState({ values: { ...output, ...changesSinceLaunch } });
+    }
+    return success;
+  }
+
+  async function writeRecord() {
     try {
+      // An unread record may be valid, so the defaults must not replace it.
+      if (!hasReadRecord) {
+        await readRecord();
+      }
+      const updatedAt = new Date().toISOString();
+      const text = JSON.stringify({ ...getValues(), schemaVersion, updatedAt });
       await storage.setItem(key, text).catch(() => storage.setItem(key, text));
-      store.setState({ hasSaveFailed: false });
+      store.setState({ failedSaveCount: 0 });
     } catch (error) {
-      console.warn(`setItem failed twice for key "${key}"`, error);
-      store.setState({ hasSaveFailed: true });
+      console.warn(`Cannot save the record with key "${key}"`, error);
+      store.setState({ failedSaveCount: store.getState().failedSaveCount + 1 });
     }
   }
 
+  function getValues() {
+    return store.getState().values;
+  }
+
   function updateValues(changes) {
-    const values = { ...store.getState().values, ...changes };
-    const updatedAt = new Date().toISOString();
-    const text = JSON.stringify({ ...values, schemaVersion, updatedAt });
-    store.setState({ values });
+    changesSinceLaunch = { ...changesSinceLaunch, ...changes };
+    store.setState({ values: { ...getValues(), ...changes } });
     // Writes run in order, so a retry cannot overwrite a later change.
-    writeQueue = writeQueue.then(() => writeText(text));
+    writeQueue = writeQueue.then(writeRecord);
   }
 
   function resetValues() {
@@ -51,20 +74,16 @@ export function createRecordStore(storage, definition) {
 
   async function loadValues(signal) {
     try {
-      const text = await applyTimeout(storage.getItem(key), {
+      const isValid = await applyTimeout(readRecord(), {
         name: 'getItem',
         timeoutMs: READ_TIMEOUT_MS,
         signal,
       });
-      const { success, output } = v.safeParse(storedTextSchema, text);
-      if (success) {
-        store.setState({ values: output });
-      } else {
+      if (!isValid) {
         resetValues();
       }
     } catch (error) {
-      // The stored record may be valid, so the defaults are not written back.
-      console.warn(`getItem failed for key "${key}"`, error);
+      console.warn(`Cannot read the record with key "${key}"`, error);
     }
     store.setState({ isLoaded: true });
   }
@@ -72,7 +91,7 @@ export function createRecordStore(storage, definition) {
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    getValues: () => store.getState().values,
+    getValues,
     loadValues,
     updateValues,
     resetValues,

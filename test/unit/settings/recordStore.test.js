@@ -163,6 +163,21 @@ describe('saving', () => {
     expect(store.getValues().intervalSeconds).toBe(6);
   });
 
+  test('a change after a failed read keeps the other stored values', async () => {
+    const { storage, store } = await loadStore(SETTINGS_V1, {
+      isReadFailing: true,
+    });
+
+    storage.isReadFailing = false;
+    await updateInterval(store, 6);
+
+    expect(storage.readRecord('settings')).toMatchObject({
+      intervalSeconds: 6,
+      speechRate: 1.5,
+      cameraFacing: 'front',
+    });
+  });
+
   test('the last change wins over an earlier retry', async () => {
     const { storage, store } = await loadStore(SETTINGS_V1, {
       failingWriteCount: 1,
