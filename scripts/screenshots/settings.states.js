@@ -1,6 +1,7 @@
 import { helpStrings } from '../../src/constants/helpStrings';
 import {
   commonStrings,
+  phrases,
   searchStrings,
   settingsStrings,
 } from '../../src/constants/strings';
@@ -66,7 +67,7 @@ captureSettingsState('settings-guidance-missing-torch', {
 captureSettingsState('settings-save-failure', {
   query: { storageFailure: true },
   reachState: preview => pressStepButton(preview, 'speech-rate-increment', 1),
-  getSubject: ({ app }) => app.getByText(settingsStrings.saveFailed),
+  getSubject: ({ app }) => app.getByText(phrases.saveFailed),
 });
 
 captureSettingsState('settings-searching', {

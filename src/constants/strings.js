@@ -10,6 +10,7 @@ export const phrases = {
   resumed: 'Dilanjutkan',
   speechRateSample: 'Contoh kecepatan suara',
   settingsReset: 'Pengaturan dikembalikan ke bawaan',
+  saveFailed: 'Pengaturan gagal disimpan',
   voiceUnavailable:
     'Suara Bahasa Indonesia tidak tersedia, pasang di pengaturan teks-ke-suara.',
   detectorUnavailable: 'Pengenalan benda tidak tersedia',
@@ -96,8 +97,6 @@ export const settingsStrings = {
   resetMessage:
     'Interval 3 detik, kecepatan 1,0×, kamera belakang, panduan mati.',
   resetConfirm: 'Kembalikan',
-  saveFailed:
-    'Pengaturan gagal disimpan dan hanya berlaku sampai aplikasi ditutup.',
   privacy: 'Gambar tidak disimpan atau dikirim',
   formatVersion: version => `Lensuara versi ${version}`,
 };

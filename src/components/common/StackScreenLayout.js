@@ -50,7 +50,9 @@ export function StackScreenLayout({ title, headerAccessory, children }) {
             {title}
           </LargeText>
         </View>
-        {headerAccessory}
+        {headerAccessory && (
+          <View style={styles.accessory}>{headerAccessory}</View>
+        )}
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -83,5 +85,6 @@ const createStyles = palette =>
     },
     pressed: { backgroundColor: palette.border },
     title: { flex: 1 },
+    accessory: { marginBottom: 12, marginHorizontal: GUTTER },
     content: { gap: 20, padding: GUTTER },
   });

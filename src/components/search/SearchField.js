@@ -3,12 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { searchStrings } from '../../constants/strings';
 import { usePalette, useStyles } from '../../context/PaletteContext';
-import {
-  GUTTER,
-  MIN_TOUCH_SIZE,
-  PRESSED_OPACITY,
-  radii,
-} from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, PRESSED_OPACITY, radii } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 
 export function SearchField({ value, onChange }) {
@@ -16,7 +11,7 @@ export function SearchField({ value, onChange }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View style={styles.field}>
+    <View>
       <TextInput
         accessibilityRole="search"
         aria-label={searchStrings.queryLabel}
@@ -52,7 +47,6 @@ export function SearchField({ value, onChange }) {
 
 const createStyles = palette =>
   StyleSheet.create({
-    field: { marginBottom: 12, marginHorizontal: GUTTER },
     input: {
       backgroundColor: palette.background,
       borderColor: palette.outline,
