@@ -39,9 +39,12 @@ copyPublicFiles(publicDirectory);
 
 console.log(`\nBrowser preview: http://localhost:${port}/preview.html\n`);
 
+// The app handles no links. Without a scheme, Expo advises `expo prebuild`,
+// which would overwrite android/ and ios/.
+const expoOptions = ['--dev-client', '--scheme', 'lensuara', '--port', port];
 const expo = spawn(
   process.execPath,
-  [require.resolve('expo/bin/cli'), 'start', '--dev-client', '--port', port],
+  [require.resolve('expo/bin/cli'), 'start', ...expoOptions],
   {
     stdio: 'inherit',
     env: {
