@@ -4,7 +4,7 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 
-function SessionPreview() {
+function LivePreviewView() {
   const { CameraPreview } = useAdapters().camera;
   const { cameraSession } = useServices();
   const { lens, previewKey, phase, isTorchOn } = useStore(cameraSession);
@@ -26,4 +26,4 @@ function SessionPreview() {
 }
 
 /** Follows the camera session only, so a scan result never re-renders it. */
-export const LivePreview = memo(SessionPreview);
+export const LivePreview = memo(LivePreviewView);

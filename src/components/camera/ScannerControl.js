@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { cameraStrings } from '../../constants/strings';
@@ -28,7 +28,7 @@ function createPreviewGesture(scanner) {
  * The whole preview as one control. A screen reader consumes the double-tap,
  * and sends `activate` on Android and `onAccessibilityTap` on iOS instead.
  */
-export function ScannerControl({ status, isScreenActive }) {
+function ScannerControlView({ status, isScreenActive }) {
   const { scanner } = useServices();
   const { actionLabel, toggleSearch } = useObjectSearch();
   const controlRef = useScreenReaderFocus(isScreenActive);
@@ -60,3 +60,6 @@ export function ScannerControl({ status, isScreenActive }) {
     </GestureDetector>
   );
 }
+
+// Each render of GestureDetector reconfigures its native handlers.
+export const ScannerControl = memo(ScannerControlView);

@@ -13,7 +13,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useScanner } from '../../hooks/useScanner';
 import { useWakeLock } from '../../hooks/useWakeLock';
 
-export function CameraScreen({ navigation }) {
+export function CameraScreen() {
   const isScreenActive = useIsScreenActive();
   const scannerState = useScanner(isScreenActive);
   const { status, errorMessage, result, bannerText } = scannerState;
@@ -41,7 +41,7 @@ export function CameraScreen({ navigation }) {
           />
         }
         caption={<Caption scannerState={scannerState} />}
-        button={<GearButton onPress={() => navigation.navigate('Settings')} />}
+        button={<GearButton />}
         onCenterLayout={handleCenterLayout}
       >
         {!isExplainingWhilePaused && (
