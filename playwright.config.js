@@ -36,6 +36,7 @@ module.exports = defineConfig({
         viewport: { width: 390, height: 844 },
       },
     },
+    { name: 'timing', testDir: 'scripts/cost', testMatch: '*.timing.js' },
   ],
   webServer: {
     command: `npm run dev -- --port ${port}`,
