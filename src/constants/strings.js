@@ -117,6 +117,6 @@ export const searchStrings = {
 
 export const errorStrings = {
   title: 'Terjadi kesalahan',
-  description: 'Pemindaian berhenti. Pengaturan Anda tetap tersimpan.',
+  description: 'Pemindaian berhenti.\nPengaturan Anda tetap tersimpan.',
   restart: 'Mulai ulang',
 };

@@ -1,19 +1,18 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, Text } from 'react-native';
-import { useStyles } from '../../context/PaletteContext';
-import { typography } from '../../theme/typography';
+import { StyleSheet } from 'react-native';
 import { Banner } from './Banner';
+import { LargeText } from './LargeText';
 
 export function NoticeBanner({ text }) {
-  const styles = useStyles(createStyles);
   return (
     <Banner icon={TriangleAlert} tone="notice">
-      <Text style={styles.text}>{text}</Text>
+      <LargeText variant="description" style={styles.text}>
+        {text}
+      </LargeText>
     </Banner>
   );
 }
 
-const createStyles = palette =>
-  StyleSheet.create({
-    text: { ...typography.description, color: palette.text, fontWeight: '600' },
-  });
+const styles = StyleSheet.create({
+  text: { fontWeight: '600' },
+});

@@ -28,6 +28,7 @@ export function PermissionScreen() {
   const hasLargeText = useHasLargeText();
   const isCompact =
     useWindowDimensions().height / useFontScale() < FULL_HEADER_MIN_HEIGHT;
+  const isFeatureListVisible = !isCompact || (!isBlocked && !noticeText);
   usePermissionPrompt({
     isEnabled: isScreenActive && !isRequestPending,
     isBlocked,
@@ -58,7 +59,7 @@ export function PermissionScreen() {
     >
       {isBlocked && <NoticeBanner text={phrases.permissionBlocked} />}
       {noticeText && <NoticeBanner text={noticeText} />}
-      {!isBlocked && !noticeText && <FeatureList />}
+      {isFeatureListVisible && <FeatureList />}
     </CenteredActionLayout>
   );
 }
