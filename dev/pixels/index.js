@@ -1,2 +1,2 @@
 export { decodeQrTexts } from './decodeQrTexts';
-export { APP_STAGES, createPixelDetector } from './pixelDetector';
+export { APP_STAGES, loadPixelDetector } from './pixelDetector';

@@ -1,7 +1,9 @@
+import { loadAndCompile } from '@litertjs/core';
 import { planCrops } from '../../src/services/detection/crops';
 import { interpretFrame } from '../../src/services/detection/interpretFrame';
 import { measureLuminance } from '../../src/services/detection/luminance';
 import { readModelSpec } from '../../src/services/detection/modelSpec';
+import { declareOutputShapes } from './declareOutputShapes';
 import { resizeCrop } from './resizeCrop';
 import { runModel } from './runModel';
 
@@ -13,10 +15,13 @@ function describeTensor({ dtype, shape }) {
 }
 
 /**
- * Runs the app's detection on RGBA images with a compiled LiteRT model. The
- * benchmark passes `stages` to time them and to run its baseline.
+ * Compiles a .tflite file to run the app's detection on RGBA images. Call
+ * `loadLiteRt` first. The benchmarks pass `stages` to time or replace them.
  */
-export function createPixelDetector(model, stages = APP_STAGES) {
+export async function loadPixelDetector(modelBytes, stages = APP_STAGES) {
+  const model = await loadAndCompile(declareOutputShapes(modelBytes), {
+    accelerator: 'wasm',
+  });
   const { inputWidth } = readModelSpec({
     inputs: model.getInputDetails().map(describeTensor),
     outputs: model.getOutputDetails().map(describeTensor),

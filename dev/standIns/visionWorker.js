@@ -1,8 +1,8 @@
 // Runs in a Web Worker: as on the phone, inference never blocks the interface.
-import { loadAndCompile, loadLiteRt } from '@litertjs/core';
+import { loadLiteRt } from '@litertjs/core';
 import { prepareZXingModule } from 'zxing-wasm/reader';
 import modelUrl from '../../src/assets/models/detector.tflite';
-import { createPixelDetector, decodeQrTexts } from '../pixels';
+import { decodeQrTexts, loadPixelDetector } from '../pixels';
 
 prepareZXingModule({ overrides: { locateFile: name => `/zxing/${name}` } });
 // Emscripten's options for LiteRT. The defaults look for the .wasm file beside
@@ -14,10 +14,15 @@ self.Module = {
 const runtimePromise = loadLiteRt('/litert/');
 let detectorPromise = null;
 
+async function fetchModel() {
+  const response = await fetch(modelUrl);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
 function loadDetector() {
   detectorPromise ??= runtimePromise
-    .then(() => loadAndCompile(modelUrl, { accelerator: 'wasm' }))
-    .then(createPixelDetector)
+    .then(fetchModel)
+    .then(loadPixelDetector)
     .catch(error => {
       detectorPromise = null;
       throw error;

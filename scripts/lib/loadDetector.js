@@ -2,13 +2,8 @@ import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { compileFunction } from 'node:vm';
-import {
-  getGlobalLiteRtPromise,
-  loadAndCompile,
-  loadLiteRt,
-} from '@litertjs/core';
-import { createPixelDetector } from '../../dev/pixels';
-import { declareOutputShapes } from './declareOutputShapes';
+import { getGlobalLiteRtPromise, loadLiteRt } from '@litertjs/core';
+import { loadPixelDetector } from '../../dev/pixels';
 
 export const BUNDLED_MODEL_PATH = path.join(
   __dirname,
@@ -51,9 +46,7 @@ async function loadRuntime() {
 export async function loadDetector(modelPath, stages) {
   await (getGlobalLiteRtPromise() ?? loadRuntime());
   try {
-    const bytes = declareOutputShapes(await readFile(modelPath));
-    const model = await loadAndCompile(bytes, { accelerator: 'wasm' });
-    return createPixelDetector(model, stages);
+    return await loadPixelDetector(await readFile(modelPath), stages);
   } catch (error) {
     throw new Error(`Cannot load model ${modelPath}: ${error.message}`, {
       cause: error,

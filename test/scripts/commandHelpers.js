@@ -2,9 +2,10 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { declareOutputShapes } from '../../dev/pixels/declareOutputShapes';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
-// A bundled model ends with the appended shapes of its outputs.
+// declareOutputShapes appends four shape vectors of this total length.
 const SHAPES_BYTE_LENGTH = 48;
 
 export const MODEL_PATH = path.join(
@@ -32,6 +33,6 @@ export function createTemporaryDirectory() {
 
 /** The bundled model as TensorFlow exports one: with empty output shapes. */
 export function readModelWithoutShapes() {
-  const bytes = readFileSync(MODEL_PATH);
+  const bytes = declareOutputShapes(readFileSync(MODEL_PATH));
   return bytes.fill(0, bytes.length - SHAPES_BYTE_LENGTH);
 }

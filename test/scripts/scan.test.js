@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import {
   createTemporaryDirectory,
   getScenePath,
+  MODEL_PATH,
   readModelWithoutShapes,
   runScript,
 } from './commandHelpers';
@@ -166,5 +167,15 @@ test('rejects a --model that is not a TensorFlow Lite file', () => {
   expect(runScript('scan', ['--model', QR_PATH, CHAIR_PATH])).toMatchObject({
     status: 1,
     stderr: `error: Cannot load model ${QR_PATH}: The file is not a TensorFlow Lite model\n`,
+  });
+});
+
+test('rejects a truncated --model', () => {
+  const modelBytes = readFileSync(MODEL_PATH).subarray(0, 100_000);
+  const modelPath = writeFixture('truncated.tflite', modelBytes);
+
+  expect(runScript('scan', ['--model', modelPath, CHAIR_PATH])).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('The file is truncated or corrupt'),
   });
 });
