@@ -22,15 +22,25 @@ function importScripts(scriptPath) {
   global.ModuleFactory = runScript(require, WASM_DIRECTORY);
 }
 
-function printRuntimeMessage(message) {
+// LiteRT.js only logs a failed inference, and resolves with unwritten outputs.
+const runtimeErrors = [];
+
+function recordRuntimeMessage(message) {
   if (!/^(INFO|WARNING):/.test(message)) {
-    console.error(message);
+    runtimeErrors.push(message);
+  }
+}
+
+function throwRuntimeError() {
+  const [firstMessage] = runtimeErrors.splice(0);
+  if (firstMessage) {
+    throw new Error(`LiteRT cannot run the model: ${firstMessage}`);
   }
 }
 
 /** LiteRT.js supports only browsers, so Node supplies a web worker's globals. */
 async function loadRuntime() {
-  const Module = { printErr: printRuntimeMessage };
+  const Module = { printErr: recordRuntimeMessage };
   Object.assign(global, { self: global, importScripts, Module });
   // It also has no option to skip WebGPU, whose absence it logs with a stack.
   const { warn } = console;
@@ -46,7 +56,14 @@ async function loadRuntime() {
 export async function loadDetector(modelPath, stages) {
   await (getGlobalLiteRtPromise() ?? loadRuntime());
   try {
-    return await loadPixelDetector(await readFile(modelPath), stages);
+    const modelBytes = await readFile(modelPath);
+    const detector = await loadPixelDetector(modelBytes, stages).finally(
+      throwRuntimeError,
+    );
+    return {
+      detectObjects: image =>
+        detector.detectObjects(image).finally(throwRuntimeError),
+    };
   } catch (error) {
     throw new Error(`Cannot load model ${modelPath}: ${error.message}`, {
       cause: error,

@@ -179,3 +179,19 @@ test('rejects a truncated --model', () => {
     stderr: expect.stringContaining('The file is truncated or corrupt'),
   });
 });
+
+test('names an operator of a --model that the runtime lacks', () => {
+  const modelText = readFileSync(MODEL_PATH, 'latin1').replaceAll(
+    'TFLite_Detection',
+    'Custom_Detection',
+  );
+  const modelPath = writeFixture(
+    'custom.tflite',
+    Buffer.from(modelText, 'latin1'),
+  );
+
+  expect(runScript('scan', ['--model', modelPath, CHAIR_PATH])).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('unresolved custom op: Custom_Detection'),
+  });
+});

@@ -12,6 +12,17 @@ function readBox(boxes, index) {
   return { x, y, w: right - x, h: bottom - y };
 }
 
+/** Classes and scores share a shape, so only the values reveal a swapped order. */
+function readLabel(classIndexes, index) {
+  const classIndex = classIndexes[index];
+  if (!Number.isInteger(classIndex)) {
+    throw new Error(
+      `Incompatible model: outputs[1] (classes) contains ${classIndex}, expected integers`,
+    );
+  }
+  return LABELS_BY_CLASS_INDEX[classIndex];
+}
+
 function mapToPortraitFrame(inputBox, crop, geometry) {
   const { x, y, w, h } = orientBox(inputBox, invertOrientation(crop));
   const bufferBox = {
@@ -31,7 +42,7 @@ export function decodeInference({ crop, outputs }, geometry) {
   const [boxes, classIndexes, scores, [count]] = outputs;
   const detections = [];
   for (let index = 0; index < count; index++) {
-    const label = LABELS_BY_CLASS_INDEX[classIndexes[index]];
+    const label = readLabel(classIndexes, index);
     const inputBox = readBox(boxes, index);
     if (label && inputBox.w > 0 && inputBox.h > 0) {
       detections.push({

@@ -64,6 +64,12 @@ test.each([
   expect(decodeOutputs(outputs).detections).toEqual([]);
 });
 
+test('rejects a model that outputs its scores before its classes', () => {
+  expect(() => decodeOutputs([[0, 0, 1, 1], [0.8], [61], [1]])).toThrow(
+    'outputs[1] (classes) contains 0.8, expected integers',
+  );
+});
+
 test('names a rotation that is not a quarter turn', () => {
   const inference = { crop: WHOLE_FRAME, outputs: createOutputs([]) };
   const geometry = createGeometry({ rotation: 45 });
