@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import * as v from 'valibot';
@@ -5,14 +6,15 @@ import * as v from 'valibot';
 const MIN_PROMINENT_AREA_RATIO = 0.01;
 
 const idSchema = v.union([v.number(), v.string()]);
+const sizeSchema = v.pipe(v.number(), v.minValue(1));
 const instancesSchema = v.object({
   images: v.pipe(
     v.array(
       v.object({
         id: idSchema,
         file_name: v.string(),
-        width: v.number(),
-        height: v.number(),
+        width: sizeSchema,
+        height: sizeSchema,
       }),
     ),
     v.nonEmpty('Expected at least one image'),
@@ -46,15 +48,27 @@ function getReference(recordsById, annotation, field) {
   return record;
 }
 
+function createFrame(image, imageDirectory) {
+  const imagePath = path.join(imageDirectory, image.file_name);
+  // Checked here, so that a run does not fail after minutes of inference.
+  if (!existsSync(imagePath)) {
+    throw new Error(`The image ${imagePath} does not exist`);
+  }
+  return {
+    imagePath,
+    area: image.width * image.height,
+    countsByLabel: new Map(),
+  };
+}
+
 function createFrames({ images, categories, annotations }, imageDirectory) {
   const labelsById = new Map(categories.map(({ id, name }) => [id, name]));
   const framesById = new Map();
   for (const image of images) {
-    framesById.set(image.id, {
-      imagePath: path.join(imageDirectory, image.file_name),
-      area: image.width * image.height,
-      countsByLabel: new Map(),
-    });
+    if (framesById.has(image.id)) {
+      throw new Error(`Two images have id ${image.id}`);
+    }
+    framesById.set(image.id, createFrame(image, imageDirectory));
   }
 
   for (const annotation of annotations) {
