@@ -10,13 +10,18 @@ export function useErrorPrompt() {
   const { speech, accessibility } = useAdapters();
 
   useEffect(() => {
+    const voiceList = createVoiceList(speech);
     const speaker = createSpeaker({
       speech,
       accessibility,
-      voiceList: createVoiceList(speech),
+      voiceList,
       getRate: () => SETTINGS_RECORD.defaults.speechRate,
     });
+    voiceList.loadVoices();
     speaker.speakPhrase(phrases.appError);
-    return speaker.stopSpeaking;
+    return () => {
+      speaker.stopSpeaking();
+      voiceList.dispose();
+    };
   }, [speech, accessibility]);
 }

@@ -49,7 +49,6 @@ function createAndroidPermission(storage) {
     const text = await applyTimeout(storage.getItem(BLOCKED_FLAG_KEY), {
       name: 'getItem',
       timeoutMs: READ_TIMEOUT_MS,
-      signal: new AbortController().signal,
     }).catch(error => warnStorageFailure('getItem', error));
     return text === 'true';
   }

@@ -11,9 +11,10 @@ import { createVoiceList } from './speech/voiceList';
 
 /** Creates the app's services, and starts all of their loading in parallel. */
 export function startServices(adapters) {
-  const loadController = new AbortController();
-  const settings = createRecordStore(adapters.storage, SETTINGS_RECORD);
-  const guidance = createRecordStore(adapters.storage, GUIDANCE_RECORD);
+  const disposeController = new AbortController();
+  const { signal } = disposeController;
+  const settings = createRecordStore(adapters.storage, SETTINGS_RECORD, signal);
+  const guidance = createRecordStore(adapters.storage, GUIDANCE_RECORD, signal);
   const permission = createPermissionStore(adapters.cameraPermission);
   const cameraSession = createCameraSession(adapters.camera);
   const voiceList = createVoiceList(adapters.speech);
@@ -46,8 +47,8 @@ export function startServices(adapters) {
     }
   });
 
-  settings.loadValues(loadController.signal);
-  guidance.loadValues(loadController.signal);
+  settings.loadValues();
+  guidance.loadValues();
   permission.refreshStatus();
   voiceList.loadVoices();
   scanner.loadModel();
@@ -61,7 +62,7 @@ export function startServices(adapters) {
   }
 
   function dispose() {
-    loadController.abort();
+    disposeController.abort();
     scanner.dispose();
     speaker.stopSpeaking();
     voiceList.dispose();

@@ -46,12 +46,12 @@ export function applyTimeout(promise, { name, timeoutMs, signal }) {
       timeoutMs,
     );
     const handleAbort = () => rejectWait(`${name} was aborted`);
-    signal.addEventListener('abort', handleAbort);
+    signal?.addEventListener('abort', handleAbort);
     promise.then(resolve, reject).finally(releaseTimeout);
 
     function releaseTimeout() {
       clearTimeout(timeoutId);
-      signal.removeEventListener('abort', handleAbort);
+      signal?.removeEventListener('abort', handleAbort);
     }
 
     function rejectWait(message) {

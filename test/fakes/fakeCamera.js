@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 export const BACK_LENS = { facing: 'back', hasTorch: true };
-const FRONT_LENS = { facing: 'front', hasTorch: false };
+export const FRONT_LENS = { facing: 'front', hasTorch: false };
 
 const EMPTY_FRAME = {
   qrTexts: [],

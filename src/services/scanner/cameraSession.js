@@ -4,6 +4,8 @@ import { selectLens } from './lenses';
 
 export const RETRY_INTERVAL_MS = 5000;
 const START_TIMEOUT_MS = 8000;
+// Every fourth retry gets the start timeout, so that a slow camera can recover.
+const LONG_RETRY_PERIOD = 4;
 const FRAME_TIMEOUT_MS = 5000;
 const FRAME_CHECK_INTERVAL_MS = 1000;
 // A retry that fails right after its first frame does not end the outage.
@@ -26,6 +28,7 @@ export function createCameraSession(camera) {
   // The session waits for one thing at a time, so one timer serves every wait.
   const timer = createTimer();
   let retryIntervalStartedAt;
+  let retryCount;
   let preferredFacing;
   let unsubscribeFromLenses;
 
@@ -41,7 +44,12 @@ export function createCameraSession(camera) {
     retryIntervalStartedAt = Date.now();
     const isRetry = getPhase() === 'failed';
     if (isRetry) {
-      timer.start(RETRY_INTERVAL_MS, startAttempt);
+      retryCount += 1;
+      const isLongRetry = retryCount % LONG_RETRY_PERIOD === 0;
+      timer.start(
+        isLongRetry ? START_TIMEOUT_MS : RETRY_INTERVAL_MS,
+        startAttempt,
+      );
     } else {
       timer.start(START_TIMEOUT_MS, () =>
         handleError(new Error(`No first frame within ${START_TIMEOUT_MS} ms`)),
@@ -85,6 +93,7 @@ export function createCameraSession(camera) {
       );
     } else if (getPhase() !== 'closed') {
       console.warn('The camera failed', error);
+      retryCount = 0;
       retryIntervalStartedAt = Date.now();
       timer.start(RETRY_INTERVAL_MS, startAttempt);
       store.setState({ phase: 'failed', isTorchOn: false });
@@ -98,6 +107,9 @@ export function createCameraSession(camera) {
   }
 
   function openCamera(facing) {
+    if (facing !== preferredFacing) {
+      closeCamera();
+    }
     if (getPhase() === 'closed') {
       preferredFacing = facing;
       unsubscribeFromLenses = camera.subscribeToLenses(handleLensesChange);

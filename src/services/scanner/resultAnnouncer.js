@@ -7,6 +7,7 @@ function sortSummary(spokenText) {
 
 function isSameResult(a, b) {
   if (a.kind === 'qr') {
+    // One code has two phrases: its raw text and its explanation.
     return a.spokenText === b.spokenText || a.qrText === b.qrText;
   }
   return sortSummary(a.spokenText) === sortSummary(b.spokenText);

@@ -1,7 +1,4 @@
-/**
- * The scanner's one thread of control. A restart stops speech and abandons the
- * previous run, then runs an opening step and, while scanning, the cycles.
- */
+/** The scanner's one sequence of speech and cycles. */
 export function createScanLoop({
   speaker,
   notices,
@@ -11,29 +8,25 @@ export function createScanLoop({
 }) {
   let controller = new AbortController();
 
-  async function runLoop(runOpeningStep, signal) {
-    await runOpeningStep(signal);
+  async function runLoop(statusPhrases, runExtraStep, signal) {
+    if (statusPhrases.length > 0) {
+      await speaker.speakPhrases(statusPhrases, signal);
+      await notices.speakPendingNotices(signal);
+    }
+    await runExtraStep?.(signal);
     while (!signal.aborted && isScanning()) {
       await runCycle(signal);
       await notices.speakPendingNotices(signal);
     }
   }
 
-  function restartLoop(runOpeningStep) {
+  /** Stops speech, and aborts the previous run with its cycle in flight. */
+  function restartLoop(statusPhrases, runExtraStep) {
     controller.abort();
     controller = new AbortController();
     speaker.stopSpeaking();
-    runLoop(runOpeningStep, controller.signal).catch(onError);
+    runLoop(statusPhrases, runExtraStep, controller.signal).catch(onError);
   }
 
-  function restartWithPhrases(texts) {
-    restartLoop(async signal => {
-      if (texts.length > 0) {
-        await speaker.speakPhrases(texts, signal);
-        await notices.speakPendingNotices(signal);
-      }
-    });
-  }
-
-  return { restartLoop, restartWithPhrases };
+  return { restartLoop };
 }

@@ -52,12 +52,12 @@ export function createScanner(dependencies) {
     return isPaused ? 'paused' : 'scanning';
   }
 
-  function applyTransition(statusPhrases) {
+  function applyTransition(statusPhrases, runExtraStep = null) {
     const status = getStatus();
     const errorMessage = status === 'error' ? phrases.cameraError : null;
     store.setState({ status, errorMessage });
     pipeline.clearDisplay();
-    loop.restartWithPhrases(statusPhrases);
+    loop.restartLoop(statusPhrases, runExtraStep);
   }
 
   function getReadyPhrases() {
@@ -75,15 +75,16 @@ export function createScanner(dependencies) {
       previousFacing = facing;
       pipeline.clearRepeatSuppression();
       pipeline.clearRecentQrText();
+      Object.values(phrases.fallbackLens).forEach(notices.resetNotice);
     }
     if (facing !== settings.getValues().cameraFacing) {
       notices.addNotice(phrases.fallbackLens[facing]);
     }
-    applyTransition(getReadyPhrases());
+    applyTransition(
+      getReadyPhrases(),
+      isExplanationPending ? runExplanation : null,
+    );
     hasAnnouncedCamera = true;
-    if (isExplanationPending) {
-      explainFrame();
-    }
   }
 
   function handleCameraFailure() {
@@ -151,7 +152,7 @@ export function createScanner(dependencies) {
   function explainFrame() {
     const phase = cameraSession.getPhase();
     if (phase === 'ready') {
-      loop.restartLoop(runExplanation);
+      loop.restartLoop([], runExplanation);
     } else if (phase === 'failed') {
       applyTransition([phrases.cameraError]);
     } else if (phase === 'starting') {
@@ -183,6 +184,8 @@ export function createScanner(dependencies) {
 
   cameraSession.subscribe(handleCameraChange);
   permission.subscribe(handlePermissionChange);
+  // The stored lens can arrive after launch, when storage is slow.
+  settings.subscribe(syncCamera);
 
   return {
     getState: store.getState,

@@ -2,13 +2,13 @@ import * as v from 'valibot';
 import { createStore } from '../../utils/createStore';
 import { applyTimeout } from '../../utils/timers';
 
-const READ_TIMEOUT_MS = 3000;
+const STORAGE_TIMEOUT_MS = 3000;
 
 /**
  * One validated JSON record under a storage key. The values in memory are the
  * source of truth, so the app keeps working when storage fails.
  */
-export function createRecordStore(storage, definition) {
+export function createRecordStore(storage, definition, signal) {
   const { key, schemaVersion, fields, defaults } = definition;
   const store = createStore({
     values: defaults,
@@ -28,6 +28,14 @@ export function createRecordStore(storage, definition) {
   let hasReadRecord = false;
   let writeQueue = Promise.resolve();
 
+  function applyStorageTimeout(name, promise) {
+    return applyTimeout(promise, {
+      name,
+      timeoutMs: STORAGE_TIMEOUT_MS,
+      signal,
+    });
+  }
+
   /** Resolves whether the stored record is valid. */
   async function readRecord() {
     const { success, output } = v.safeParse(
@@ -45,11 +53,13 @@ export function createRecordStore(storage, definition) {
     try {
       // An unread record may be valid, so the defaults must not replace it.
       if (!hasReadRecord) {
-        await readRecord();
+        await applyStorageTimeout('getItem', readRecord());
       }
       const updatedAt = new Date().toISOString();
       const text = JSON.stringify({ ...getValues(), schemaVersion, updatedAt });
-      await storage.setItem(key, text).catch(() => storage.setItem(key, text));
+      const writeText = () =>
+        applyStorageTimeout('setItem', storage.setItem(key, text));
+      await writeText().catch(writeText);
       store.setState({ failedSaveCount: 0 });
     } catch (error) {
       console.warn(`Cannot save the record with key "${key}"`, error);
@@ -72,13 +82,9 @@ export function createRecordStore(storage, definition) {
     updateValues(defaults);
   }
 
-  async function loadValues(signal) {
+  async function loadValues() {
     try {
-      const isValid = await applyTimeout(readRecord(), {
-        name: 'getItem',
-        timeoutMs: READ_TIMEOUT_MS,
-        signal,
-      });
+      const isValid = await applyStorageTimeout('getItem', readRecord());
       if (!isValid) {
         resetValues();
       }

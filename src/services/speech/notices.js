@@ -4,7 +4,7 @@ import { createTimer } from '../../utils/timers';
 const DISPLAY_AFTER_SPEECH_MS = 8000;
 
 /**
- * Notices are shown and spoken once per launch. One that is interrupted stays
+ * Notices are shown and spoken once per fault. One that is interrupted stays
  * pending, because the user has not heard it.
  */
 export function createNotices(speaker) {

@@ -4,7 +4,7 @@ import { createVoiceFallback } from './voiceFallback';
 // takes up to two. The first alternative ends a chunk at a word boundary.
 const CHUNK_PATTERN = /.{1,1900}(?=\s|$)|.{1,1900}/gsu;
 // TalkBack flushes the shared engine whenever focus moves. A restarted phrase
-// queues behind it. Long text is not restarted, so the user can silence it.
+// queues behind it. Long text would delay the user's own navigation.
 const MAX_RESTART_COUNT = 2;
 const MAX_RESTARTED_LENGTH = 150;
 

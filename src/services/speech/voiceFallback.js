@@ -37,7 +37,10 @@ export function createVoiceFallback({
         return outcome;
       }
     }
-    return 'failed';
+    // The engine's list can arrive while the first phrase is failing.
+    return voiceList.getVoices() === voices
+      ? 'failed'
+      : tryVoices(text, signal);
   }
 
   /** Resolves the outcome of `speakUtterance`, but never 'failed'. */

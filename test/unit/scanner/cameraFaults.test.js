@@ -1,5 +1,5 @@
 import { CHAIR_FRAME } from '../../fakes/detections';
-import { BACK_LENS } from '../../fakes/fakeCamera';
+import { BACK_LENS, FRONT_LENS } from '../../fakes/fakeCamera';
 import { installFakeTimers } from '../../support/installFakeTimers';
 import { silenceConsole } from '../../support/silenceConsole';
 import { advanceTime, launchScanner, reopenScreen } from './launchScanner';
@@ -105,6 +105,28 @@ test('an outage that ended in the background is not announced on return', async 
   await reopenScreen(scanner);
 
   expect(speech.getTexts()).toEqual([CAMERA_ERROR, 'Kamera aktif']);
+});
+
+test('a camera that takes 6 s to start recovers', async () => {
+  const { camera, speech } = await launchWithFailingCamera();
+
+  Object.assign(camera, { isFailing: false, startDurationMs: 6000 });
+  await advanceTime(30_000);
+
+  expect(speech.getLastText()).toBe('Kamera aktif');
+});
+
+test('a lens that is listed late cancels the notice that it is missing', async () => {
+  const { camera, speech } = await launchScanner({
+    settings: { cameraFacing: 'front' },
+    overrides: { camera: { lenses: [BACK_LENS] } },
+  });
+  speech.utterances = [];
+
+  camera.setLenses([BACK_LENS, FRONT_LENS]);
+  await advanceTime(10_000);
+
+  expect(speech.getTexts()).toEqual([]);
 });
 
 test('frames that stop without an error are a failure', async () => {

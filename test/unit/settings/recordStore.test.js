@@ -26,7 +26,7 @@ async function loadStore(
   const storage = Object.assign(createFakeStorage(), storageChanges);
   storage.items.set(record.key, storedText);
   const store = createRecordStore(storage, record);
-  store.loadValues(new AbortController().signal);
+  store.loadValues();
   await jest.runAllTimersAsync();
   return { storage, store };
 }
@@ -176,6 +176,16 @@ describe('saving', () => {
       speechRate: 1.5,
       cameraFacing: 'front',
     });
+  });
+
+  test('a write that never settles counts as a failed save', async () => {
+    const { store } = await loadStore(SETTINGS_V1, {
+      setItem: () => new Promise(() => {}),
+    });
+
+    await updateInterval(store, 6);
+
+    expect(store.getState().failedSaveCount).toBe(1);
   });
 
   test('the last change wins over an earlier retry', async () => {

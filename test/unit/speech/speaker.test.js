@@ -65,6 +65,16 @@ test('a phrase that starts but never reports its end times out', async () => {
   expect(await speakToEnd(speaker, '1 kursi')).toBe(true);
 });
 
+test('a voice list that arrives while a phrase is failing is used for it', async () => {
+  const { speech, speaker, voiceList } = setUpSpeaker();
+  speech.failingVoiceIds = [undefined];
+
+  voiceList.loadVoices();
+  await speakToEnd(speaker, 'Kamera aktif');
+
+  expect(speech.utterances.at(-1).finishedAt).not.toBeNull();
+});
+
 test('one failed utterance does not demote the Indonesian voice', async () => {
   const { speech, speaker, voiceList } = setUpSpeaker();
   await voiceList.loadVoices();
