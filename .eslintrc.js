@@ -1,8 +1,7 @@
 const NATIVE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
-  'expo-asset',
-  'expo-keep-awake',
-  'expo-speech',
+  'expo',
+  'expo-*',
   'react-native-fast-tflite',
   'react-native-nitro-modules',
   'react-native-vision-camera',
@@ -11,7 +10,7 @@ const NATIVE_LIBRARIES = [
 ];
 
 const TOOLING = {
-  group: ['**/dev/**', '**/scripts/**', '**/test/**'],
+  group: ['**/dev', '**/scripts', '**/test'],
   message: 'App code must not import dev/, scripts/ or test/.',
 };
 const ADAPTERS = {
@@ -19,8 +18,8 @@ const ADAPTERS = {
   message: 'Only index.js imports src/native/. Use the adapters prop.',
 };
 const SCREENS = {
-  group: ['**/screens/**'],
-  message: 'Only src/navigation/ and App.js import a screen.',
+  group: ['**/screens/**', '**/navigation/**'],
+  message: 'Screens import components and hooks, not the reverse.',
 };
 const USER_INTERFACE = {
   group: ['components', 'context', 'hooks', 'navigation', 'screens'].map(
@@ -29,12 +28,18 @@ const USER_INTERFACE = {
   message: 'Imports point from the user interface to services, not back.',
 };
 const REACT = {
-  group: ['react', 'react-native', 'react-native-*'],
+  group: [
+    'react',
+    'react-native',
+    'react-native-*',
+    '@react-navigation/*',
+    'lucide-react-native',
+  ],
   message: 'Services and constants are plain JavaScript.',
 };
 const SERVICES = {
   group: ['**/services/**'],
-  message: 'Constants and utilities must not import services.',
+  message: 'Constants, the theme and utilities must not import services.',
 };
 const ICON_BARREL = {
   name: 'lucide-react-native',
@@ -52,7 +57,11 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   ignorePatterns: ['!.*.js', 'android/', 'ios/', 'coverage/'],
   env: { es2022: true },
-  globals: { TextDecoder: 'readonly', TextEncoder: 'readonly' },
+  globals: {
+    performance: 'readonly',
+    TextDecoder: 'readonly',
+    TextEncoder: 'readonly',
+  },
   overrides: [
     restrictImports(['index.js'], []),
     restrictImports(['App.js', 'src/**'], [ADAPTERS]),
@@ -60,7 +69,7 @@ module.exports = {
     restrictImports(['src/native/**'], [USER_INTERFACE]),
     restrictImports(['src/services/**'], [ADAPTERS, USER_INTERFACE, REACT]),
     restrictImports(
-      ['src/{constants,utils}/**'],
+      ['src/{constants,theme,utils}/**'],
       [ADAPTERS, USER_INTERFACE, REACT, SERVICES],
     ),
     { files: ['dev/**', 'test/browser/**'], env: { browser: true } },

@@ -48,6 +48,15 @@ describe('while active', () => {
     expect(camera.renderCount).toBe(renderCount);
   });
 
+  test('the caption follows the system font scale', async () => {
+    await launchApp({
+      frame: CHAIR_FRAME,
+      overrides: { accessibility: { fontScale: 2 } },
+    });
+
+    expect(screen.getByText('1 kursi')).toHaveStyle({ fontSize: 36 });
+  });
+
   test('the front camera mirrors the boxes', async () => {
     await launchApp({
       settings: { cameraFacing: 'front' },

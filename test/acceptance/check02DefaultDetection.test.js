@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { CHAIR_FRAME } from '../fakes/detections';
+import { CHAIR_FRAME, createDetection } from '../fakes/detections';
 import { launchApp } from '../support/launchApp';
 import { getDrawnBoxes, getDrawnLabels } from '../support/screenQueries';
 import { advanceTime } from '../support/userActions';
@@ -21,6 +21,14 @@ describe('Acceptance check 2: default detection', () => {
       text: '1 kursi',
       language: 'id-ID',
     });
+  });
+
+  test('does not speak a chair with a score below 0.5', async () => {
+    const detections = [createDetection('chair', { score: 0.49 })];
+
+    const { speech } = await launchApp({ frame: { detections } });
+
+    expect(speech.getTexts()).toEqual(['Kamera aktif']);
   });
 
   test('draws a box over the chair', async () => {

@@ -156,7 +156,7 @@ describe('a QR code that has left the frame', () => {
     expect(speech.getLastText()).toBe('Terakhir dibaca, Tautan ke example.com');
   });
 
-  test('is forgotten soon after its phrase ends', async () => {
+  test('expires soon after its phrase ends', async () => {
     const speech = await moveAwayFromCode(22_000);
 
     await requestExplanation();

@@ -91,7 +91,7 @@ describe('a search', () => {
     expect(speech.getLastText()).toBe('1 kursi di depan');
   });
 
-  test('names its target, then speaks only that object', async () => {
+  test('speaks of nothing but its target', async () => {
     const { speech } = await searchForChair({ ...ROOM_FRAME, ...QR_FRAME });
 
     expect(speech.getTexts().slice(-2)).toEqual([

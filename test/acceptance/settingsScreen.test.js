@@ -118,7 +118,7 @@ describe('a change that cannot be saved', () => {
     expect(screen.getByText(/gagal disimpan/)).toBeOnTheScreen();
   });
 
-  test('is not talked over by the speed sample', async () => {
+  test('is not interrupted by the speed sample', async () => {
     const { speech, storage } = await launchSettings({
       overrides: { accessibility: { isScreenReaderOn: true } },
     });

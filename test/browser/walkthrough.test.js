@@ -1,7 +1,7 @@
 import { expect, test } from './support/preview';
 
 /** A first launch: permission, both kinds of scan, pause, then Settings. */
-async function walkToSettings(preview) {
+async function navigateToSettings(preview) {
   await preview.openPage();
   await preview.getButton('Izinkan kamera').click();
   await preview.expectSpoken('1 kursi');
@@ -12,7 +12,7 @@ async function walkToSettings(preview) {
 }
 
 async function visitEveryScreen(preview) {
-  await walkToSettings(preview);
+  await navigateToSettings(preview);
   for (const name of [
     'Bantuan',
     'Kembali',
@@ -31,7 +31,7 @@ test('keeps the settings after permission, scan, pause, settings and reload', as
   preview,
 }) => {
   const { app } = preview;
-  await walkToSettings(preview);
+  await navigateToSettings(preview);
   await app.getByTestId('interval-decrement').click();
   await app.getByTestId('speech-rate-increment').click();
   await preview.getButton('Depan').click();

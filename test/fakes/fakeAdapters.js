@@ -6,7 +6,7 @@ import { createFakeCamera } from './fakeCamera';
 import { createFakeDetector } from './fakeDetector';
 import { createFakeQrScanner } from './fakeQrScanner';
 import { createFakeSpeech } from './fakeSpeech';
-import { createFakeStorage } from './fakeStorage';
+import { createFakeStorage, serializeRecord } from './fakeStorage';
 import {
   createFakeAccessibility,
   createFakeBackButton,
@@ -30,10 +30,16 @@ export function createFakeAdapters({
   const storage = createFakeStorage();
   camera.showFrame(frame);
   if (settings) {
-    storage.writeRecord(SETTINGS_RECORD, settings);
+    storage.items.set(
+      SETTINGS_RECORD.key,
+      serializeRecord(SETTINGS_RECORD, settings),
+    );
   }
   if (guidance) {
-    storage.writeRecord(GUIDANCE_RECORD, guidance);
+    storage.items.set(
+      GUIDANCE_RECORD.key,
+      serializeRecord(GUIDANCE_RECORD, guidance),
+    );
   }
   const adapters = {
     camera,

@@ -1,3 +1,9 @@
+/** The stored text of a record with `values` merged over its defaults. */
+export function serializeRecord({ schemaVersion, defaults }, values) {
+  const updatedAt = '2027-01-01T00:00:00.000Z';
+  return JSON.stringify({ ...defaults, schemaVersion, updatedAt, ...values });
+}
+
 /** An in-memory map that can hold corrupt text, and fail reads or writes. */
 export function createFakeStorage() {
   const storage = {
@@ -24,12 +30,6 @@ export function createFakeStorage() {
     },
 
     readRecord: key => JSON.parse(storage.items.get(key)),
-
-    writeRecord({ key, schemaVersion, defaults }, values) {
-      const updatedAt = '2027-01-01T00:00:00.000Z';
-      const record = { ...defaults, schemaVersion, updatedAt, ...values };
-      storage.items.set(key, JSON.stringify(record));
-    },
   };
   return storage;
 }

@@ -102,7 +102,7 @@ describe('a camera that disconnects in the background', () => {
 describe.each([
   ['a frame processor that throws', failEachInference],
   [
-    'a detection that never returns',
+    'a detection whose model load never settles',
     () => Object.assign(phone, { modelLoadDurationMs: 3_600_000 }),
   ],
 ])('%s', (_name, injectFault) => {

@@ -97,7 +97,7 @@ test('a pending read ends when the camera is released', async () => {
 test.each([
   ['released', { isActive: false }],
   ['replaced', { key: 'second' }],
-])('forgets the codes of a %s camera', async (_name, changes) => {
+])('discards the codes of a %s camera', async (_name, changes) => {
   phone.qrValues = ['Meja 2'];
   const { qrScanner, updateProps } = await startCamera();
 

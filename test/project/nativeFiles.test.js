@@ -1,16 +1,22 @@
-import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { PROJECT_ROOT, readText, readXml } from './projectFiles';
+import { readText, readXml, resolvePath } from './projectFiles';
 
-const committedFiles = execFileSync('git', ['ls-files', 'android', 'ios'], {
-  cwd: PROJECT_ROOT,
-  encoding: 'utf8',
-})
-  .trim()
-  .split('\n');
+const BUILD_OUTPUT_NAMES = ['.cxx', '.gradle', '.kotlin', 'build', 'Pods'];
+
+function listSourceFiles(directory) {
+  return readdirSync(resolvePath(directory), { withFileTypes: true })
+    .filter(entry => !BUILD_OUTPUT_NAMES.includes(entry.name))
+    .flatMap(entry => {
+      const file = `${directory}/${entry.name}`;
+      return entry.isDirectory() ? listSourceFiles(file) : [file];
+    });
+}
+
+const sourceFiles = ['android', 'ios'].flatMap(listSourceFiles);
 
 function listFiles(pattern) {
-  return committedFiles.filter(file => pattern.test(file));
+  return sourceFiles.filter(file => pattern.test(file));
 }
 
 test.each(listFiles(/\.(plist|storyboard|xcprivacy|xcscheme|xml)$/))(
@@ -21,18 +27,18 @@ test.each(listFiles(/\.(plist|storyboard|xcprivacy|xcscheme|xml)$/))(
 );
 
 test("leaves no trace of the template's name", () => {
-  const templateFiles = committedFiles.filter(file =>
+  const templateFiles = sourceFiles.filter(file =>
     /helloworld|hello app/i.test(file + readText(file)),
   );
 
   expect(templateFiles).toEqual([]);
 });
 
-test('commits no signing key', () => {
+test('contains no signing key', () => {
   expect(listFiles(/\.(jks|keystore|mobileprovision|p8|p12)$/)).toEqual([]);
 });
 
-test('commits every Android image that an XML file references', () => {
+test('contains every Android image that an XML file references', () => {
   // AppCompat supplies the drawables whose names start with abc_.
   const references = listFiles(/^android.*\.xml$/).flatMap(
     file => readText(file).match(/@(drawable|mipmap)\/(?!abc_)\w+/g) ?? [],
@@ -49,7 +55,7 @@ test('commits every Android image that an XML file references', () => {
 });
 
 test.each(listFiles(/(appiconset|imageset)\/Contents\.json$/))(
-  'commits every image that %s references',
+  'contains every image that %s references',
   file => {
     const { images } = JSON.parse(readText(file));
 
@@ -57,6 +63,6 @@ test.each(listFiles(/(appiconset|imageset)\/Contents\.json$/))(
       ({ filename }) => `${path.dirname(file)}/${filename}`,
     );
 
-    expect(committedFiles).toEqual(expect.arrayContaining(imageFiles));
+    expect(sourceFiles).toEqual(expect.arrayContaining(imageFiles));
   },
 );

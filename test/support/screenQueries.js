@@ -13,7 +13,7 @@ export function getStepper(name) {
 }
 
 // The test renderer has no layout engine.
-function layOutOverlay() {
+function fireOverlayLayout() {
   fireEvent(screen.getByTestId('detection-overlay', HIDDEN), 'layout', {
     nativeEvent: { layout: { x: 0, y: 0, ...SCREEN_SIZE } },
   });
@@ -21,14 +21,14 @@ function layOutOverlay() {
 
 /** The drawn boxes, in screen coordinates. */
 export function getDrawnBoxes() {
-  layOutOverlay();
+  fireOverlayLayout();
   return screen
     .queryAllByTestId('detection-box', HIDDEN)
     .map(({ props: { x, y, width, height } }) => ({ x, y, width, height }));
 }
 
 export function getDrawnLabels() {
-  layOutOverlay();
+  fireOverlayLayout();
   return screen.queryAllByTestId('detection-label', HIDDEN).map(label =>
     label
       .findAllByType('RNSVGTSpan')

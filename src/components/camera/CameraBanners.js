@@ -10,7 +10,7 @@ import { Badge } from './Badge';
 import { QrBanner } from './QrBanner';
 import { PausedBadge } from './StatusMessage';
 
-export function CameraBanners({ qrText, hasPausedBadge }) {
+export function CameraBanners({ bannerText, hasPausedBadge }) {
   const { cameraSession, notices } = useServices();
   const { isTorchOn } = useStore(cameraSession);
   const noticeText = useStore(notices).visibleText;
@@ -26,7 +26,7 @@ export function CameraBanners({ qrText, hasPausedBadge }) {
           text={phrases.formatSearchTarget(targetName)}
         />
       )}
-      {qrText && <QrBanner text={qrText} />}
+      {bannerText && <QrBanner text={bannerText} />}
       {noticeText && <NoticeBanner text={noticeText} />}
       {isTorchOn && <Pill icon={Flashlight} text={cameraStrings.torchOn} />}
     </>

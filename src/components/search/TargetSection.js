@@ -14,7 +14,7 @@ export function TargetSection({ title, labels, onSelect }) {
   return (
     <Section title={title}>
       <ListCard>
-        {labels.map((label, index) => (
+        {labels.map(label => (
           <PressableCardRow
             key={label}
             icon={getObjectIcon(label)}

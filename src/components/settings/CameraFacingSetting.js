@@ -91,7 +91,7 @@ const createStyles = palette =>
     horizontalTrack: { flexDirection: 'row' },
     segment: {
       alignItems: 'center',
-      borderRadius: radii.tile,
+      borderRadius: radii.segment,
       justifyContent: 'center',
       minHeight: 52,
       padding: 4,

@@ -4,8 +4,8 @@ import {
   getCameraDevice,
   getCameraFormat,
 } from 'react-native-vision-camera';
+import { FACING_OPTIONS } from '../../services/settings/records';
 
-const FACINGS = ['back', 'front'];
 // 4:3 has the widest field of view, and a 16:9 frame stretched to the model's
 // square input is mislabelled.
 const FRAME_SIZE = { width: 1280, height: 960 };
@@ -39,7 +39,7 @@ export function selectFormat(device) {
 }
 
 export function getLenses() {
-  return FACINGS.map(selectDevice)
+  return FACING_OPTIONS.map(selectDevice)
     .filter(Boolean)
     .map(({ position, hasTorch }) => ({ facing: position, hasTorch }));
 }

@@ -1,4 +1,3 @@
-/* global performance */
 const EXPIRY_MS = 1000;
 // The decoder loads with the first frame, and needs a sharper image than the model.
 const WARM_UP_MS = 1000;
@@ -11,21 +10,21 @@ const CONFIRMATION_FRAME_COUNT = 2;
  * never their absence, so absence is inferred from time and from frames.
  */
 export function createQrReader(waitForFrame) {
-  let sightings = [];
+  let scannedCodes = [];
   let warmUpEndsAt = 0;
 
-  function getRecentSightings() {
+  function getRecentCodes() {
     const now = performance.now();
-    return sightings.filter(({ seenAt }) => now - seenAt < EXPIRY_MS);
+    return scannedCodes.filter(({ scannedAt }) => now - scannedAt < EXPIRY_MS);
   }
 
   // Each code expires separately, because a scan can miss one of several.
   function handleCodesScanned(codes) {
-    const seenAt = performance.now();
+    const scannedAt = performance.now();
     const texts = codes.map(code => code.value ?? null);
-    sightings = [
-      ...texts.map(text => ({ text, seenAt })),
-      ...getRecentSightings().filter(({ text }) => !texts.includes(text)),
+    scannedCodes = [
+      ...texts.map(text => ({ text, scannedAt })),
+      ...getRecentCodes().filter(({ text }) => !texts.includes(text)),
     ];
   }
 
@@ -43,13 +42,13 @@ export function createQrReader(waitForFrame) {
   async function readQrTexts() {
     let frameCount = 0;
     while (
-      getRecentSightings().length === 0 &&
+      getRecentCodes().length === 0 &&
       !isAbsenceConfirmed(frameCount) &&
       (await waitForFrame())
     ) {
       frameCount += 1;
     }
-    return getRecentSightings().map(({ text }) => text);
+    return getRecentCodes().map(({ text }) => text);
   }
 
   return {

@@ -36,7 +36,7 @@ export function CameraScreen() {
       <CameraLayout
         banners={
           <CameraBanners
-            qrText={bannerText}
+            bannerText={bannerText}
             hasPausedBadge={isExplainingWhilePaused}
           />
         }

@@ -2,6 +2,7 @@ import '../mocks/install';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
+import { serializeRecord } from '../../fakes/fakeStorage';
 import { phone } from '../mocks/phone';
 import { runPhone } from './runPhone';
 
@@ -38,12 +39,8 @@ export async function launchPhoneApp() {
   await runPhone(LAUNCH_MS);
 }
 
-export function storeRecord({ key, schemaVersion, defaults }, values) {
-  const updatedAt = new Date().toISOString();
-  return AsyncStorage.setItem(
-    key,
-    JSON.stringify({ ...defaults, ...values, schemaVersion, updatedAt }),
-  );
+export function storeRecord(record, values) {
+  return AsyncStorage.setItem(record.key, serializeRecord(record, values));
 }
 
 /** Every text that has reached expo-speech's native module. */

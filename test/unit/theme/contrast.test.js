@@ -1,30 +1,30 @@
 import { hex as getContrastRatio } from 'wcag-contrast';
 import { palettes } from '../../../src/theme/palettes';
 
-const MAIN_TEXT = 7;
-const TEXT = 4.5;
-const GRAPHIC = 3;
+const MIN_MAIN_TEXT_RATIO = 7;
+const MIN_TEXT_RATIO = 4.5;
+const MIN_GRAPHIC_RATIO = 3;
 
 // [foreground token, background token, minimum ratio]
 const PAIRS = [
-  ['text', 'background', MAIN_TEXT],
-  ['text', 'surface', MAIN_TEXT],
-  ['text', 'border', MAIN_TEXT],
-  ['secondaryText', 'background', TEXT],
-  ['secondaryText', 'surface', TEXT],
-  ['secondaryText', 'border', TEXT],
-  ['accent', 'background', TEXT],
-  ['accent', 'surface', TEXT],
-  ['accent', 'accentTint', TEXT],
-  ['onAccent', 'accent', TEXT],
-  ['danger', 'surface', TEXT],
-  ['danger', 'dangerTint', TEXT],
-  ['onDanger', 'danger', TEXT],
-  ['notice', 'background', TEXT],
-  ['notice', 'noticeTint', TEXT],
-  ['outline', 'background', GRAPHIC],
-  ['outline', 'surface', GRAPHIC],
-  ['accent', 'border', GRAPHIC],
+  ['text', 'background', MIN_MAIN_TEXT_RATIO],
+  ['text', 'surface', MIN_MAIN_TEXT_RATIO],
+  ['text', 'border', MIN_MAIN_TEXT_RATIO],
+  ['secondaryText', 'background', MIN_TEXT_RATIO],
+  ['secondaryText', 'surface', MIN_TEXT_RATIO],
+  ['secondaryText', 'border', MIN_TEXT_RATIO],
+  ['accent', 'background', MIN_TEXT_RATIO],
+  ['accent', 'surface', MIN_TEXT_RATIO],
+  ['accent', 'accentTint', MIN_TEXT_RATIO],
+  ['onAccent', 'accent', MIN_TEXT_RATIO],
+  ['danger', 'surface', MIN_TEXT_RATIO],
+  ['danger', 'dangerTint', MIN_TEXT_RATIO],
+  ['onDanger', 'danger', MIN_TEXT_RATIO],
+  ['notice', 'background', MIN_TEXT_RATIO],
+  ['notice', 'noticeTint', MIN_TEXT_RATIO],
+  ['outline', 'background', MIN_GRAPHIC_RATIO],
+  ['outline', 'surface', MIN_GRAPHIC_RATIO],
+  ['accent', 'border', MIN_GRAPHIC_RATIO],
 ];
 
 describe.each(Object.entries(palettes))('the %s palette', (_, palette) => {
