@@ -1,4 +1,5 @@
 /* eslint-env browser */
+import sharp from 'sharp';
 import { expect, test } from '../../test/browser/support/preview';
 
 // Times the whole app, React included, as a production bundle with no JIT.
@@ -88,14 +89,33 @@ for (const phrase of ['Kamera aktif', '1 kursi']) {
   });
 }
 
-timeLaunches('Result to three drawn boxes', 'table', async (page, preview) => {
+async function measureDrawing(page, preview, boxCount) {
   // The first drawing also compiles its code, so the second one is timed.
-  await waitForMark(page, 'detection-box');
+  await expect(preview.boxes).toHaveCount(boxCount);
   await preview.pauseScanning();
   await page.evaluate(() => performance.clearMarks());
   await preview.getButton('Pemindai').dblclick();
   const drawnAt = await waitForMark(page, 'detection-box');
   return drawnAt - (await waitForMark(page, 'workerReply'));
+}
+
+/** A photo with three rows of three chairs. */
+async function createCrowdedPhoto() {
+  const [width, height] = [320, 426];
+  const buffer = await sharp('dev/scenes/chair.jpg')
+    .resize(width, height)
+    .extend({ right: 2 * width, bottom: 2 * height, extendWith: 'repeat' })
+    .toBuffer();
+  return { name: 'chairs.jpg', mimeType: 'image/jpeg', buffer };
+}
+
+timeLaunches('Result to three drawn boxes', 'table', (page, preview) =>
+  measureDrawing(page, preview, 3),
+);
+
+timeLaunches('Result to nine drawn boxes', 'wall', async (page, preview) => {
+  await preview.getControl('photo').setInputFiles(await createCrowdedPhoto());
+  return measureDrawing(page, preview, 9);
 });
 
 timeLaunches(
