@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Rect, Text, TSpan } from 'react-native-svg';
+import Svg, { Rect, Text, TSpan } from 'react-native-svg';
 import { usePalette } from '../../context/PaletteContext';
 import { useServices } from '../../context/ServicesContext';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -57,7 +57,7 @@ function Box({ rect }) {
   const palette = usePalette();
   const shape = { ...rect, rx: CORNER_RADIUS, fill: 'none' };
   return (
-    <G>
+    <>
       <Rect {...shape} stroke={palette.background} strokeWidth={7} />
       <Rect
         {...shape}
@@ -65,7 +65,7 @@ function Box({ rect }) {
         strokeWidth={3}
         testID="detection-box"
       />
-    </G>
+    </>
   );
 }
 
@@ -73,7 +73,7 @@ function Label({ name, confidence, label }) {
   const palette = usePalette();
   const { fontSize, ...rect } = label;
   return (
-    <G>
+    <>
       <Rect {...rect} rx={CORNER_RADIUS} fill={palette.background} />
       <Text
         x={rect.x + rect.width / 2}
@@ -87,7 +87,7 @@ function Label({ name, confidence, label }) {
         {`${name} `}
         <TSpan fill={palette.accent}>{confidence}</TSpan>
       </Text>
-    </G>
+    </>
   );
 }
 
