@@ -161,6 +161,18 @@ describe('a search', () => {
     expect(speech.getLastText()).toMatch(expectedPhrase);
   });
 
+  test("does not count the previous search's misses", async () => {
+    const { speech } = await searchForChair();
+    await advanceTime(7000);
+    await performScreenReaderAction(getScannerControl(), 'Berhenti mencari');
+
+    await performScreenReaderAction(getScannerControl(), 'Cari benda');
+    await chooseChair();
+    await advanceTime(3000);
+
+    expect(speech.getLastText()).toBe('Mencari kursi');
+  });
+
   test('is not restored at launch', async () => {
     const { speech } = await relaunchApp(await searchForChair(), {
       frame: ROOM_FRAME,

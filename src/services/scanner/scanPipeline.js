@@ -50,16 +50,17 @@ export function createScanPipeline({
   };
 
   const { explainFrame } = createFrameExplainer(sharedSteps);
+  const searchFeedback = createSearchFeedback({
+    ...sharedSteps,
+    vibration: adapters.vibration,
+  });
   const { runCycle } = createScanCycle({
     ...sharedSteps,
     store,
     settings,
     guidance,
     cameraSession,
-    searchFeedback: createSearchFeedback({
-      ...sharedSteps,
-      vibration: adapters.vibration,
-    }),
+    searchFeedback,
   });
 
   return {
@@ -70,6 +71,7 @@ export function createScanPipeline({
     clearDisplay: display.clearDisplay,
     clearRepeatSuppression: announcer.clearRepeatSuppression,
     clearRecentQrText: recentQrCode.clearText,
+    resetMissCount: searchFeedback.resetMissCount,
     dispose: guardedDetector.dispose,
   };
 }

@@ -165,6 +165,7 @@ export function createScanner(dependencies) {
   function startSearch(targetLabel) {
     isPaused = false;
     store.setState({ targetLabel });
+    pipeline.resetMissCount();
     pipeline.clearRepeatSuppression();
   }
 

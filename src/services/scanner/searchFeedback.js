@@ -17,6 +17,10 @@ export function createSearchFeedback({
 }) {
   let missCount = 0;
 
+  function resetMissCount() {
+    missCount = 0;
+  }
+
   function handleMiss(observation, targetLabel) {
     // A target that comes back into view is spoken again at once.
     announcer.clearRepeatSuppression();
@@ -42,7 +46,7 @@ export function createSearchFeedback({
       handleMiss(observation, targetLabel);
       return;
     }
-    missCount = 0;
+    resetMissCount();
     if (detections.some(({ direction }) => direction === 'center')) {
       vibration.vibrateOnce();
     }
@@ -50,5 +54,5 @@ export function createSearchFeedback({
     await announcer.announceResult(result);
   }
 
-  return { presentTarget };
+  return { presentTarget, resetMissCount };
 }
