@@ -61,14 +61,22 @@ test.each([
 });
 
 test.each(['debug', 'debugOptimized'])(
-  'lets a %s build reach Metro over HTTP',
+  'gives a %s build INTERNET, to reach Metro',
   buildType => {
     const manifest = readAppManifest(buildType);
 
     const permissions = mergePermissions([readAppManifest('main'), manifest]);
 
     expect(permissions).toContain('android.permission.INTERNET');
-    expect(manifest.application['android:usesCleartextTraffic']).toBe('true');
+  },
+);
+
+test.each(['debug', 'debugOptimized'])(
+  'allows cleartext HTTP in a %s build',
+  buildType => {
+    const { application } = readAppManifest(buildType);
+
+    expect(application['android:usesCleartextTraffic']).toBe('true');
   },
 );
 

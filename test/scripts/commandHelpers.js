@@ -4,22 +4,22 @@ import os from 'node:os';
 import path from 'node:path';
 import { declareOutputShapes } from '../../dev/pixels/declareOutputShapes';
 
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
+const PROJECT_ROOT = path.join(__dirname, '../..');
 // declareOutputShapes appends four shape vectors of this total length.
 const SHAPES_BYTE_LENGTH = 48;
 
 export const MODEL_PATH = path.join(
-  ROOT_DIRECTORY,
+  PROJECT_ROOT,
   'src/assets/models/detector.tflite',
 );
 
 export function getScenePath(fileName) {
-  return path.join(ROOT_DIRECTORY, 'dev/scenes', fileName);
+  return path.join(PROJECT_ROOT, 'dev/scenes', fileName);
 }
 
 export function runScript(name, scriptArguments) {
   return spawnSync('npm', ['run', '-s', name, '--', ...scriptArguments], {
-    cwd: ROOT_DIRECTORY,
+    cwd: PROJECT_ROOT,
     encoding: 'utf8',
   });
 }

@@ -1,13 +1,13 @@
 import { decodeInference } from '../../../src/services/detection/decodeInference';
 import {
-  createDetection,
+  createDetectionWithBox,
   createGeometry,
   createOutputs,
   matchBox,
 } from './fixtures';
 
 const BOX = { x: 0.2, y: 0.4, w: 0.3, h: 0.4 };
-const CHAIR = createDetection('chair', 0.8, BOX);
+const CHAIR = createDetectionWithBox('chair', 0.8, BOX);
 const WHOLE_FRAME = {
   x: 0,
   y: 0,

@@ -23,7 +23,7 @@ export function createGeometry(overrides) {
   };
 }
 
-export function createDetection(label, score, box) {
+export function createDetectionWithBox(label, score, box) {
   return { label, labelId: LABEL_MAP[label], score, box };
 }
 

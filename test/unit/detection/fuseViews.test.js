@@ -8,7 +8,7 @@ import {
   filterDetections,
   summarizeDetections,
 } from '../../../src/services/scanner/summary';
-import { createDetection, matchBox } from './fixtures';
+import { createDetectionWithBox, matchBox } from './fixtures';
 
 // The whole frame, then the center, top and bottom squares.
 const REGIONS = [
@@ -19,8 +19,8 @@ const REGIONS = [
 ];
 const BOX = { x: 0.1, y: 0.3, w: 0.4, h: 0.4 };
 const ADJACENT_BOX = { ...BOX, x: 0.45 };
-const CHAIR = createDetection('chair', 0.9, BOX);
-const BENCH = createDetection('bench', 0.8, BOX);
+const CHAIR = createDetectionWithBox('chair', 0.9, BOX);
+const BENCH = createDetectionWithBox('bench', 0.8, BOX);
 
 /** Fuses one list of detections per region, truncated at the region's edges. */
 function fuseRegions(detectionLists, regions = REGIONS) {
@@ -75,7 +75,11 @@ describe('agreement', () => {
   });
 
   test('takes no vote from a view whose region excludes the object', () => {
-    const clock = createDetection('clock', 0.6, { ...BOX, y: 0, h: 0.1 });
+    const clock = createDetectionWithBox('clock', 0.6, {
+      ...BOX,
+      y: 0,
+      h: 0.1,
+    });
 
     expect(getPhrase([[clock], [], [clock], []])).toBe('1 jam dinding');
   });
@@ -85,7 +89,7 @@ describe('support', () => {
   const uncertainChair = { ...CHAIR, score: 0.45 };
 
   function createLowScoreBoxes(label) {
-    return Array(4).fill(createDetection(label, 0.1, ADJACENT_BOX));
+    return Array(4).fill(createDetectionWithBox(label, 0.1, ADJACENT_BOX));
   }
 
   test('leaves the score of an object with one box per view unchanged', () => {
@@ -112,7 +116,7 @@ describe('support', () => {
 
 describe('truncated boxes', () => {
   const tallBox = { ...BOX, y: 0.05, h: 0.9 };
-  const person = createDetection('person', 0.7, tallBox);
+  const person = createDetectionWithBox('person', 0.7, tallBox);
 
   test('keeps the complete box when a truncated one scores higher', () => {
     const [{ box }] = fuseRegions([
@@ -147,7 +151,10 @@ describe('duplicates', () => {
   test.each([0.8, 0.95])(
     'does not count a part with a score of %d as another object',
     score => {
-      const backrest = createDetection('chair', score, { ...BOX, h: 0.12 });
+      const backrest = createDetectionWithBox('chair', score, {
+        ...BOX,
+        h: 0.12,
+      });
 
       expect(getPhrase(repeatInEachView(CHAIR, backrest))).toBe('1 kursi');
     },
@@ -160,21 +167,25 @@ describe('duplicates', () => {
   });
 
   test('keeps a person on a chair', () => {
-    const person = createDetection('person', 0.95, { ...BOX, y: 0.15, h: 0.5 });
+    const person = createDetectionWithBox('person', 0.95, {
+      ...BOX,
+      y: 0.15,
+      h: 0.5,
+    });
 
     expect(getPhrase(repeatInEachView(person, CHAIR))).toBe('1 orang, 1 kursi');
   });
 
   test('keeps a dog inside the box of a couch', () => {
-    const couch = createDetection('couch', 0.9, BOX);
-    const dog = createDetection('dog', 0.8, { ...BOX, w: 0.2 });
+    const couch = createDetectionWithBox('couch', 0.9, BOX);
+    const dog = createDetectionWithBox('dog', 0.8, { ...BOX, w: 0.2 });
 
     expect(getPhrase(repeatInEachView(couch, dog))).toBe('1 sofa, 1 anjing');
   });
 });
 
 describe('repeated labels', () => {
-  const lowScoreChair = createDetection('chair', 0.4, ADJACENT_BOX);
+  const lowScoreChair = createDetectionWithBox('chair', 0.4, ADJACENT_BOX);
 
   test('counts a low-score chair beside a confident one', () => {
     expect(getPhrase(repeatInEachView(CHAIR, lowScoreChair))).toBe('2 kursi');

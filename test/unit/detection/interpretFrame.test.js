@@ -2,7 +2,7 @@ import { resizeCrop } from '../../../dev/pixels/resizeCrop';
 import { planCrops } from '../../../src/services/detection/crops';
 import { interpretFrame } from '../../../src/services/detection/interpretFrame';
 import {
-  createDetection,
+  createDetectionWithBox,
   createImage,
   createOutputs,
   matchBox,
@@ -68,7 +68,7 @@ function detectMarker({ geometry, inputs }) {
   const inferences = inputs.map(({ crop, rows }) => ({
     crop,
     outputs: createOutputs([
-      createDetection('person', 0.9, findBox(rows, BODY / 2)),
+      createDetectionWithBox('person', 0.9, findBox(rows, BODY / 2)),
     ]),
   }));
   return interpretFrame({ geometry, luminance: 0.4, inferences });
